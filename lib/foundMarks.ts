@@ -1,0 +1,5 @@
+/** A live view of the found marks, so that one tick can redraw one pin instead of the map. */
+export interface FoundMarks {
+  has(markerId: string): boolean;
+  subscribe(listener: (changedIds: readonly string[]) => void): () => void;
+}
