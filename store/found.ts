@@ -1,0 +1,32 @@
+import type { FoundMarks } from '@/lib/foundMarks';
+
+import { edit, setMarks, toggleMark } from './edit';
+import { selectTable, selectValue } from './select';
+import type { AppStore, RootState } from './store';
+import { difference } from './table';
+
+export const setFound = (markerIds: readonly string[], found: boolean) =>
+  setMarks('found', markerIds, found);
+
+export const toggleFound = (markerId: string) => toggleMark('found', markerId);
+
+export const resetFound = () => edit((editor) => editor.clear('found'));
+
+export const selectFoundAt = (state: RootState, markerId: string) =>
+  selectValue(state, 'found', markerId);
+
+export function watchFoundMarks(store: AppStore): FoundMarks {
+  const current = () => selectTable(store.getState(), 'found');
+  return {
+    has: (markerId) => selectFoundAt(store.getState(), markerId) !== undefined,
+    subscribe(listener) {
+      let seen = current();
+      return store.subscribe(() => {
+        if (current() === seen) return;
+        const { added, removed } = difference(seen, current());
+        seen = current();
+        if (added.length + removed.length > 0) listener(added.concat(removed));
+      });
+    },
+  };
+}
