@@ -1,0 +1,123 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { corner, space, TOUCH_TARGET } from '@/constants/metrics';
+
+import { AccentFill } from './AccentFill';
+import { Icon, type IconName } from './Icon';
+import { useSurface, type Surface } from './surfaces';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  /** Makes the chip a checkbox, or with `role` a radio button. */
+  checked?: boolean;
+  role?: 'checkbox' | 'radio';
+  /** Whether the accent fills it. A checked chip is filled unless told otherwise. */
+  filled?: boolean;
+  /** Struck through, as a category that is hidden. */
+  struck?: boolean;
+  icon?: IconName;
+  /** In place of `icon`, such as a category's glyph. */
+  leading?: ReactNode;
+  trailingIcon?: IconName;
+  surface?: Surface;
+  'aria-label'?: string;
+  testID?: string;
+}
+
+// Paper's own Chip cannot say "checked" to a screen reader, so this is built on its ripple.
+export function Chip({
+  label,
+  checked,
+  role,
+  filled,
+  struck,
+  icon,
+  leading,
+  trailingIcon,
+  surface = 'card',
+  ...rest
+}: Props) {
+  const ground = useSurface(surface);
+  const accented = filled ?? checked;
+  const tone = accented ? 'onAccent' : struck ? 'muted' : 'text';
+  return (
+    <View style={styles.chip}>
+      <View style={[styles.pill, ground]} />
+      {accented && <AccentFill style={styles.pill} />}
+      <TouchableRipple
+        borderless
+        role={role ?? (checked === undefined ? 'button' : 'checkbox')}
+        aria-label={label}
+        aria-checked={checked}
+        style={styles.target}
+        {...rest}
+      >
+        <>
+          {leading}
+          {icon && <Icon name={icon} size="sm" tone={tone} />}
+          <Text
+            variant="control"
+            tone={tone}
+            numberOfLines={1}
+            style={[styles.label, struck && styles.struck]}
+          >
+            {label}
+          </Text>
+          {trailingIcon && <Icon name={trailingIcon} size="sm" tone={tone} />}
+        </>
+      </TouchableRipple>
+    </View>
+  );
+}
+
+/** A line of chips that scrolls sideways from edge to edge. */
+export function ChipRow({
+  children,
+  style,
+}: {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scroller, style]}
+      contentContainerStyle={styles.line}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const LONGEST = 260;
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: LONGEST, flexShrink: 1 },
+  // The pill is drawn a little slimmer than the target that it stands for.
+  pill: { position: 'absolute', left: 0, right: 0, top: 3, bottom: 3, borderRadius: corner.pill },
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs + space.hair,
+    paddingHorizontal: space.md + space.hair,
+    borderRadius: corner.pill,
+  },
+  label: { flexShrink: 1 },
+  struck: { textDecorationLine: 'line-through' },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  line: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+  },
+});

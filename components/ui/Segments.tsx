@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { corner, space, TOUCH_TARGET } from '@/constants/metrics';
+
+import { AccentFill } from './AccentFill';
+import { useIsNarrow } from './layout';
+import { useSurface, type Surface } from './surfaces';
+import { Text } from './Text';
+
+interface Props<Value> {
+  /** What a screen reader calls the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  surface?: Surface;
+}
+
+/** One choice among a few, as radio buttons in a pill. */
+export function Segments<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  surface = 'card',
+}: Props<Value>) {
+  const narrow = useIsNarrow();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, useSurface(surface)]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <TouchableRipple
+            key={option.label}
+            borderless
+            role="radio"
+            aria-label={option.label}
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <>
+              {chosen && <AccentFill style={styles.chosen} />}
+              <Text
+                variant={narrow ? 'figure' : 'control'}
+                tone={chosen ? 'onAccent' : 'muted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {option.label}
+              </Text>
+            </>
+          </TouchableRipple>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', paddingHorizontal: space.xs, borderRadius: corner.pill },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.hair,
+    borderRadius: corner.pill,
+  },
+  chosen: { top: space.xs, bottom: space.xs },
+});

@@ -1,0 +1,105 @@
+import { BottomSheetFlatList, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type FlatListProps } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { corner, space, stroke } from '@/constants/metrics';
+
+import { layout } from '../layout';
+import { RoundButton } from '../RoundButton';
+import { Text } from '../Text';
+import { useTheme } from '../ThemeProvider';
+
+export interface SheetHeading {
+  title: string;
+  /** Small capitals above the title. */
+  eyebrow?: string;
+  /** Usually a `Well`. */
+  leading?: ReactNode;
+  onClose: () => void;
+}
+
+export function SheetHeader({ title, eyebrow, leading, onClose }: SheetHeading) {
+  const { colours } = useTheme();
+  return (
+    <>
+      <View style={[styles.handle, { backgroundColor: colours.border }]} />
+      <View style={styles.header}>
+        {leading}
+        <View style={layout.fill}>
+          {Boolean(eyebrow) && (
+            <Text variant="capitals" tone="accent" numberOfLines={1}>
+              {eyebrow}
+            </Text>
+          )}
+          <Text role="heading" variant="heading" numberOfLines={3}>
+            {title}
+          </Text>
+        </View>
+        <RoundButton kind="raised" icon="close" label="Close" onPress={onClose} />
+      </View>
+    </>
+  );
+}
+
+export function SheetGround({ style }: BottomSheetBackgroundProps) {
+  const { colours, shadows } = useTheme();
+  return (
+    <View
+      style={[style, styles.ground, { backgroundColor: colours.card, boxShadow: shadows.high }]}
+    />
+  );
+}
+
+/** `rise` runs from -1, closed, to 0, open. */
+export function Scrim({ rise, onPress }: { rise: SharedValue<number>; onPress?: () => void }) {
+  const { colours } = useTheme();
+  const shown = useAnimatedStyle(() => ({ opacity: Math.min(1, rise.get() + 1) }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colours.scrim }, shown]}>
+      {onPress && <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={layout.fill} />}
+    </Animated.View>
+  );
+}
+
+type SheetListProps<Item> = Pick<
+  FlatListProps<Item>,
+  'data' | 'renderItem' | 'keyExtractor' | 'ListHeaderComponent'
+>;
+
+/** A long list as a sheet's only child. The sheet takes `scrolls={false}`. */
+export function SheetList<Item>(props: SheetListProps<Item>) {
+  return (
+    <BottomSheetFlatList
+      initialNumToRender={14}
+      keyboardShouldPersistTaps="handled"
+      style={sheetStyles.scroller}
+      contentContainerStyle={styles.list}
+      {...props}
+    />
+  );
+}
+
+export const sheetStyles = StyleSheet.create({
+  /** As tall as its content, until the sheet has no more room. */
+  scroller: { flex: -1, flexGrow: 0, flexShrink: 1, flexBasis: 'auto', overflow: 'scroll' },
+});
+
+const styles = StyleSheet.create({
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: stroke.bar,
+    marginTop: space.sm,
+    borderRadius: corner.pill,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.md,
+  },
+  ground: { borderTopLeftRadius: corner.sheet, borderTopRightRadius: corner.sheet },
+  list: { paddingHorizontal: space.xl, paddingBottom: space.sm },
+});

@@ -1,0 +1,49 @@
+import { createContext, use, type ReactNode } from 'react';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+
+import { buildTheme, type Scheme, type Theme } from '@/constants/theme';
+import { face } from '@/constants/type';
+import type { AccentName } from '@/lib/appearance';
+
+const ThemeContext = createContext(buildTheme('light', 'ember'));
+
+export const useTheme = () => use(ThemeContext);
+
+const paperFonts = configureFonts({
+  // eslint-disable-next-line no-restricted-syntax -- this takes away Paper's own weights
+  config: { fontFamily: face.bold, fontWeight: 'normal' },
+});
+
+function paperTheme({ scheme, colours }: Theme) {
+  const stock = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...stock,
+    fonts: paperFonts,
+    colors: {
+      ...stock.colors,
+      primary: colours.accent,
+      onPrimary: colours.onAccent,
+      surface: colours.card,
+      onSurface: colours.text,
+      onSurfaceVariant: colours.text,
+      outline: colours.border,
+      error: colours.danger,
+      backdrop: colours.scrim,
+    },
+  };
+}
+
+interface Props {
+  scheme: Scheme;
+  accent: AccentName;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ scheme, accent, children }: Props) {
+  const theme = buildTheme(scheme, accent);
+  return (
+    <ThemeContext value={theme}>
+      <PaperProvider theme={paperTheme(theme)}>{children}</PaperProvider>
+    </ThemeContext>
+  );
+}
