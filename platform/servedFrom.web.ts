@@ -1,0 +1,1 @@
+export const servedFrom = (): string | undefined => location.origin;
