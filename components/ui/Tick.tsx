@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { corner, duration, stroke } from '@/constants/metrics';
+import { corner, stroke } from '@/constants/metrics';
 import type { Tone } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import { useTheme } from './ThemeProvider';
+import { useMotion } from './useMotion';
 
 interface Props {
   checked: boolean;
@@ -17,16 +18,10 @@ interface Props {
 
 const SIDE = 28;
 
-const POP = {
-  transitionProperty: 'all',
-  transitionDuration: duration.normal,
-  transitionTimingFunction: cubicBezier(0.3, 1.7, 0.5, 1),
-} as const;
-
 /** The look of a checkbox. The row round it is the control. */
 export function Tick({ checked, tone = 'done', ringTone = 'muted' }: Props) {
   const { colours } = useTheme();
-  const still = useReducedMotion();
+  const pop = useMotion('all', 'spring');
   return (
     <View aria-hidden style={[styles.ring, { borderColor: colours[checked ? tone : ringTone] }]}>
       <Animated.View
@@ -34,7 +29,7 @@ export function Tick({ checked, tone = 'done', ringTone = 'muted' }: Props) {
           styles.disc,
           { backgroundColor: colours[tone] },
           checked ? styles.shown : styles.hidden,
-          !still && POP,
+          pop,
         ]}
       >
         <Icon name="checkmark-sharp" size="sm" colour={colours.card} />

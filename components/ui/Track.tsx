@@ -1,9 +1,10 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { corner, duration, space } from '@/constants/metrics';
+import { corner, space } from '@/constants/metrics';
 
 import { useTheme } from './ThemeProvider';
+import { useMotion } from './useMotion';
 
 interface Props {
   done: number;
@@ -14,11 +15,9 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-const GLIDE = { transitionProperty: 'width', transitionDuration: duration.normal } as const;
-
 export function Track({ done, total, colour, label, style }: Props) {
   const { colours } = useTheme();
-  const still = useReducedMotion();
+  const glide = useMotion('width');
   const percent = total > 0 ? Math.min(100, (100 * done) / total) : 0;
   const meaning = label
     ? ({
@@ -36,7 +35,7 @@ export function Track({ done, total, colour, label, style }: Props) {
         style={[
           styles.fill,
           { width: `${percent}%`, backgroundColor: colour ?? colours.accentFill[0] },
-          !still && GLIDE,
+          glide,
         ]}
       />
     </View>

@@ -34,4 +34,5 @@ export { Tick } from './Tick';
 export { ToastProvider, useToast } from './Toast';
 export { Track } from './Track';
 export { useBackButton } from './useBackButton';
+export { useMotion } from './useMotion';
 export { Well } from './Well';

@@ -1,0 +1,5 @@
+import { NotInGameData } from '@/components/ui';
+
+export function LostScreen() {
+  return <NotInGameData what="page" />;
+}

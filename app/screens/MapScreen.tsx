@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '@/components/ui';
+
+export function MapScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Map" />
+    </Screen>
+  );
+}

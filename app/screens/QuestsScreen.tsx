@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '@/components/ui';
+
+export function QuestsScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Quests" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '@/components/ui';
+
+export function SavedScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Saved" />
+    </Screen>
+  );
+}

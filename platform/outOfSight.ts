@@ -1,0 +1,2 @@
+/** The style of a tab that is not in front. Phones detach such a tab, so they need none. */
+export const outOfSight = {};

@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+
+import { TABS } from '@/lib/routes';
+
+import { resetDevice } from '../support/device';
+import { goTo, openApp, press, TAB_ROLE } from '../support/renderApp';
+
+beforeEach(resetDevice);
+
+const activeTab = () => screen.getByRole(TAB_ROLE, { selected: true });
+
+it('opens on the Map and reaches every tab', async () => {
+  await openApp();
+  expect(activeTab()).toHaveAccessibleName('Map');
+  for (const tab of TABS.slice(1)) {
+    await goTo(tab);
+    expect(activeTab()).toHaveAccessibleName(tab);
+    expect(screen.getByRole('heading', { name: tab })).toBeOnTheScreen();
+  }
+});
+
+it('offers a way back from a link that leads nowhere', async () => {
+  await openApp('/nowhere');
+  expect(screen.getByText('This page is not in the game data')).toBeOnTheScreen();
+  await press('button', 'Return');
+  expect(screen.queryByText('This page is not in the game data')).toBeNull();
+  expect(activeTab()).toHaveAccessibleName('Map');
+});
