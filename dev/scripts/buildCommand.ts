@@ -2,6 +2,11 @@ import { chmodSync } from 'node:fs';
 
 import { buildSync } from 'esbuild';
 
+import { dependencies } from '@/package.json';
+
+// Node cannot import these as they are named: paths without an extension, and a JSON file.
+const BUNDLED = ['lodash', '@expo/vector-icons'];
+
 const outfile = 'build/wildmark.mjs';
 
 buildSync({
@@ -11,7 +16,7 @@ buildSync({
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  packages: 'external',
+  external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
   banner: { js: '#!/usr/bin/env node' },
   logLevel: 'warning',
 });

@@ -1,0 +1,47 @@
+import range from 'lodash/range';
+
+import { TILE_SIZE, tileGrid, type MapExtent, type TileAddress } from '@/lib/geometry';
+
+import { shortHash } from '../files';
+
+export interface Tile extends TileAddress {
+  /** Tiles with one fingerprint have the same bytes, so only one of them need be drawn. */
+  prepare(): { fingerprint: string; draw(): Promise<Uint8Array> };
+}
+
+/** A map, whatever it is made from. Nothing is decoded until its tiles are asked for. */
+export interface TileSet {
+  extent: MapExtent;
+  /** Changes whenever a tile would. */
+  fingerprint(): Promise<string>;
+  /** Where it has tiles. */
+  addresses(): TileAddress[];
+  /** Its tiles, in batches that each fit in memory. */
+  batches(): AsyncIterable<Tile[]> | Iterable<Tile[]>;
+}
+
+export const LONGEST_SIDE = 32_768;
+export const DENSE_TILE_SIZE = 2 * TILE_SIZE;
+export const TRANSPARENT = '#0000';
+
+/** Effort 2 takes under half the time of sharp's default, for files a few percent larger. */
+export const TILE_ENCODING = { quality: 82, effort: 2 };
+
+export const fingerprintOf = (...parts: unknown[]) =>
+  shortHash(JSON.stringify([TILE_ENCODING, parts]));
+
+export const tilePath = ({ z, x, y }: TileAddress) => `${z}/${x}/${y}`;
+
+/** By default the map has just enough levels for zoom 0 to be one tile. */
+export function extentOf(width: number, height: number, maxZoom?: number): MapExtent {
+  const levels = Math.ceil(Math.log2(Math.max(width, height, TILE_SIZE) / TILE_SIZE));
+  return { width, height, maxZoom: maxZoom ?? levels };
+}
+
+export function levelAddresses(extent: MapExtent, z: number): TileAddress[] {
+  const { columns, rows } = tileGrid(extent, z);
+  return range(rows).flatMap((y) => range(columns).map((x) => ({ z, x, y })));
+}
+
+export const allAddresses = (extent: MapExtent) =>
+  range(extent.maxZoom + 1).flatMap((z) => levelAddresses(extent, z));

@@ -1,0 +1,80 @@
+import sortBy from 'lodash/sortBy';
+
+import { groupBy } from '@/lib/collections';
+import { countOf, formatCount } from '@/lib/format';
+
+/** Tables have rows, numbered as a spreadsheet shows them. Other files have lines. */
+export interface Place {
+  file: string;
+  /** Which array of a content.json. */
+  table?: string;
+  row?: number;
+  line?: number;
+  column?: string;
+}
+
+export type Severity = 'error' | 'warning';
+
+export interface Problem extends Place {
+  severity: Severity;
+  message: string;
+}
+
+/** Reading goes on after a problem, so that one run finds them all. */
+export type Report = (severity: Severity, place: Place, message: string) => void;
+
+/** A stop that the user can mend. The command prints its message, with no stack. */
+export class Refusal extends Error {}
+
+export const isError = ({ severity }: Problem) => severity === 'error';
+
+export const reasonOf = (error: unknown) =>
+  String(error)
+    .replace(/^\w*Error: /, '')
+    .replace(/\.?(\n.*)?$/s, '');
+
+const LONGEST_QUOTE = 80;
+
+/** A user's value inside a message: short, on one line, and with no terminal control codes. */
+export function quote(value: unknown) {
+  const text = JSON.stringify(value);
+  return text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
+}
+
+export function describePlace({ file, table, row, line, column }: Place) {
+  const parts = [file, table, row && `row ${row}`, line && `line ${line}`];
+  return [...parts, column && (line ? column : `column ${column}`)].filter(Boolean).join(', ');
+}
+
+/** "a, b, c and 7 more". */
+export function someOf(items: readonly (string | number)[], most = 5) {
+  const rest = items.length - most;
+  return items.slice(0, most).join(', ') + (rest > 0 ? ` and ${formatCount(rest)} more` : '');
+}
+
+const REPEATS_SHOWN = 5;
+
+/** One mistake made in a thousand rows should not bury the others. */
+function foldRepeats(same: Problem[]): Problem[] {
+  const [first, ...others] = same;
+  if (!first || same.length <= REPEATS_SHOWN) return same;
+  const rows = others.flatMap(({ row, line }) => row ?? line ?? []);
+  const unit = first.row ? 'rows' : 'lines';
+  return [{ ...first, message: `${first.message} Also in ${unit} ${someOf(rows, 20)}.` }];
+}
+
+/** Errors come last, where the terminal leaves them in view. */
+export function describeProblems(problems: Problem[]) {
+  const alike = groupBy(problems, ({ file, table, column, message }) =>
+    [file, table, column, message].join('\n'),
+  );
+  const lines = sortBy([...alike.values()].flatMap(foldRepeats), [
+    isError,
+    'file',
+    'table',
+    ({ row, line }) => row ?? line ?? 0,
+  ]).map((problem) => `${problem.severity}: ${describePlace(problem)}: ${problem.message}`);
+  const errors = problems.filter(isError).length;
+  const tally = `${countOf(errors, 'error')}, ${countOf(problems.length - errors, 'warning')}.`;
+  return [...lines, tally].join('\n');
+}

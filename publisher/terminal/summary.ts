@@ -1,0 +1,56 @@
+import { countOf, formatCount } from '@/lib/format';
+import type { Content, TableName } from '@/lib/schema';
+
+import { quote, someOf } from '../problems';
+import type { Release } from '../publish';
+import { TABLE_NAMES, type Mention, type TableChanges } from '../site/changes';
+
+const NOUNS: Record<TableName, [one: string, many?: string]> = {
+  categories: ['category', 'categories'],
+  tiers: ['tier'],
+  entries: ['entry', 'entries'],
+  recipes: ['recipe'],
+  markers: ['marker'],
+  quests: ['quest'],
+  objectives: ['objective'],
+  loreNotes: ['note'],
+  mapLabels: ['label'],
+};
+
+const rowsOf = (table: TableName, count: number) => countOf(count, ...NOUNS[table]);
+
+const named = ({ id, name }: Mention) => (id === name ? id : `${id} ${quote(name)}`);
+
+export function describeContent(content: Content) {
+  const counts = TABLE_NAMES.flatMap((table) => {
+    const count = content[table]?.length;
+    return count ? rowsOf(table, count) : [];
+  });
+  return `${counts.join(', ')}.`;
+}
+
+/** Every one is named, since each may hide a player's progress. */
+export const describeRemoved = ({ table, removed }: TableChanges) =>
+  [`Removed ${rowsOf(table, removed.length)}:`, ...removed.map(named)].join('\n  ');
+
+function describeChanges(changes: TableChanges): string[] {
+  const some = (verb: string, rows: Mention[]) =>
+    `${verb} ${rowsOf(changes.table, rows.length)}: ${someOf(rows.map(named), 10)}`;
+  return [
+    changes.added.length > 0 ? [some('Added', changes.added)] : [],
+    changes.changed.length > 0 ? [some('Changed', changes.changed)] : [],
+    changes.removed.length > 0 ? [describeRemoved(changes)] : [],
+  ].flat();
+}
+
+export function describeRelease({ manifest, previous, content, changes, tiles }: Release) {
+  const { version, mapWidth, mapHeight, maxZoom } = manifest;
+  return [
+    ...(previous ? changes.flatMap(describeChanges) : [`Added ${describeContent(content)}`]),
+    `Map: ${mapWidth}x${mapHeight}, zoom 0-${maxZoom}, ${countOf(tiles.total, 'tile')} ` +
+      `(${formatCount(tiles.drawn)} new, ${formatCount(tiles.total - tiles.drawn)} reused).`,
+    previous?.version === version
+      ? `Nothing has changed since version ${version}.`
+      : `Published version ${version}.`,
+  ].join('\n');
+}
