@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ConfirmProvider, ToastProvider } from '@/components/ui';
 import { fontFiles } from '@/constants/type';
 
 import { ChosenTheme } from './ChosenTheme';
@@ -28,9 +29,13 @@ export function App() {
             {fontsSettled && (
               <ErrorBoundary onCrash={SplashScreen.hide}>
                 {(recovering) => (
-                  <ContentGate onReady={SplashScreen.hide}>
-                    <Navigation ignoreLink={recovering} />
-                  </ContentGate>
+                  <ConfirmProvider>
+                    <ToastProvider>
+                      <ContentGate onReady={SplashScreen.hide}>
+                        <Navigation ignoreLink={recovering} />
+                      </ContentGate>
+                    </ToastProvider>
+                  </ConfirmProvider>
                 )}
               </ErrorBoundary>
             )}

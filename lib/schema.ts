@@ -23,6 +23,8 @@ export const manifestSchema = z.object({
   mapWidth: z.int().min(1),
   mapHeight: z.int().min(1),
   maxZoom: z.int().min(0).max(20),
+  /** The size of all tiles and pictures together. */
+  offlineBytes: optional(z.int().min(0)),
 });
 
 /** One row of each table in `content.json`. */
