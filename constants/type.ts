@@ -6,8 +6,9 @@ import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
 import { Nunito_400Regular_Italic } from '@expo-google-fonts/nunito/400Regular_Italic';
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Nunito_700Bold_Italic } from '@expo-google-fonts/nunito/700Bold_Italic';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const fontFiles = {
   Alegreya_400Regular,
@@ -18,6 +19,7 @@ export const fontFiles = {
   Nunito_400Regular_Italic,
   Nunito_600SemiBold,
   Nunito_700Bold,
+  Nunito_700Bold_Italic,
   Nunito_800ExtraBold,
 };
 
@@ -27,12 +29,15 @@ export const face = {
   italic: 'Nunito_400Regular_Italic',
   semibold: 'Nunito_600SemiBold',
   bold: 'Nunito_700Bold',
+  boldItalic: 'Nunito_700Bold_Italic',
   heavy: 'Nunito_800ExtraBold',
   lore: 'Alegreya_400Regular',
   loreItalic: 'Alegreya_400Regular_Italic',
   loreBold: 'Alegreya_700Bold',
   loreBoldItalic: 'Alegreya_700Bold_Italic',
 } satisfies Record<string, keyof typeof fontFiles>;
+
+export const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
 export const lettering = {
   display: { fontFamily: face.heavy, fontSize: 34, lineHeight: 42, letterSpacing: -0.4 },

@@ -4,7 +4,8 @@ const PLAIN = ['Quests', 'Lore', 'Saved', 'Plan'] as const;
 const WITH_ID = ['Entry', 'Quest', 'Note', 'Found'] as const;
 
 const LISTS = ['focus', 'gather'] as const;
-const TEXTS = ['quest', 'entry', 'missing', 'region', 'label'] as const;
+const TEXTS = ['quest', 'entry', 'missing', 'region', 'named', 'label'] as const;
+const FLAGS = ['plan', 'steps', 'pins'] as const;
 const NUMBERS = ['x', 'y', 'z'] as const;
 
 // Not URLSearchParams: it decodes before a list is split, and an id may hold a comma.
@@ -31,7 +32,7 @@ function readMapRequest(query: Map<string, string>): MapRequest | undefined {
     const value = Number(query.get(key) || NaN);
     if (Number.isFinite(value)) request[key] = value;
   }
-  if (query.has('plan')) request.plan = true;
+  for (const key of FLAGS) if (query.has(key)) request[key] = true;
   return Object.keys(request).length > 0 ? request : undefined;
 }
 
@@ -40,7 +41,7 @@ function writeMapRequest(request: MapRequest) {
     const value = request[key];
     return value === undefined ? [] : `${key}=${[value].flat().map(encodeURIComponent).join(',')}`;
   });
-  if (request.plan) pairs.push('plan');
+  pairs.push(...FLAGS.filter((key) => request[key]));
   return pairs.length > 0 ? `?${pairs.join('&')}` : '';
 }
 

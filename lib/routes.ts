@@ -16,6 +16,12 @@ export interface MapRequest {
   region?: string;
   /** The sources of all that the craft plan lacks. */
   plan?: boolean;
+  /** Every marker with this name. */
+  named?: string;
+  /** The next objective of every quest in progress. */
+  steps?: boolean;
+  /** The player's own pins. */
+  pins?: boolean;
   /** What the focus chip says, where the default would not do. */
   label?: string;
   /** A view: its centre in map pixels, and its zoom. */

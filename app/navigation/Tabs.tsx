@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { TabBar } from '@/components/tabBar/TabBar';
 import { layout } from '@/components/ui';
@@ -15,7 +15,8 @@ const Tab = createBottomTabNavigator<Record<TabRouteName, undefined>>();
 export function Tabs() {
   return (
     <Tab.Navigator
-      backBehavior="history"
+      // A browser's history holds every visit, and the two must agree.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => <Scene>{children}</Scene>}
       screenOptions={{ headerShown: false }}

@@ -27,7 +27,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
     if (!route) return;
     // The tab in front hears this, and goes back to its first screen.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name, route.params);
+    navigation.navigate(route.name);
   };
 
   return (

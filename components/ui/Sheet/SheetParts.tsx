@@ -14,12 +14,14 @@ export interface SheetHeading {
   title: string;
   /** Small capitals above the title. */
   eyebrow?: string;
+  /** A muted line under it. */
+  detail?: string;
   /** Usually a `Well`. */
   leading?: ReactNode;
   onClose: () => void;
 }
 
-export function SheetHeader({ title, eyebrow, leading, onClose }: SheetHeading) {
+export function SheetHeader({ title, eyebrow, detail, leading, onClose }: SheetHeading) {
   const { colours } = useTheme();
   return (
     <>
@@ -35,6 +37,11 @@ export function SheetHeader({ title, eyebrow, leading, onClose }: SheetHeading) 
           <Text role="heading" variant="heading" numberOfLines={3}>
             {title}
           </Text>
+          {Boolean(detail) && (
+            <Text variant="caption" tone="muted">
+              {detail}
+            </Text>
+          )}
         </View>
         <RoundButton kind="raised" icon="close" label="Close" onPress={onClose} />
       </View>
