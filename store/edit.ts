@@ -50,12 +50,12 @@ function createEditor(records: Records, patch: Patch, playthroughId: string): Ed
 }
 
 /**
- * Dispatches the part of a patch that changes something and, given `expected`, that finds those
+ * Shows and saves the part of a patch that changes something and, given `expected`, that finds those
  * values in place. Returns the patch that reverses it.
  */
 const apply =
   (patch: Patch, expected?: Patch): Thunk<Patch> =>
-  (dispatch, getState) => {
+  (dispatch, getState, saver) => {
     const { records } = getState();
     const forward: Patch = {};
     const back: Patch = {};
@@ -70,7 +70,10 @@ const apply =
         }
       }
     }
-    if (Object.keys(forward).length > 0) dispatch(recordsChanged(forward));
+    if (Object.keys(forward).length > 0) {
+      saver?.save(forward);
+      dispatch(recordsChanged(forward));
+    }
     return back;
   };
 

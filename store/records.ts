@@ -2,7 +2,7 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import mapValues from 'lodash/mapValues';
 
 import { TABLES, type TableName, type Value } from './schema';
-import { type BucketPatch, EMPTY, patched, type Table } from './table';
+import { type Bucket, type BucketPatch, EMPTY, patched, type Table } from './table';
 
 /** Every table that holds something, by its path. */
 export type Records = Readonly<Record<string, Table>>;
@@ -23,19 +23,26 @@ export function tableIn<Name extends TableName>(records: Records, name: Name, pl
   return (records[tablePath(name, playthroughId)] ?? EMPTY) as Table<Value<Name>>;
 }
 
-/** The player changed something, which is to be saved. */
+/** The player changed something. */
 export const recordsChanged = createAction<Patch>('records/changed');
 
-/** Storage holds something that this copy of the app has not seen. */
-export const recordsRead = createAction<Patch>('records/read');
+/** Whole buckets by table path and number. Null is an empty one. */
+export type Buckets = Record<string, Record<string, Bucket | null>>;
+
+/** Storage holds buckets that this copy of the app has not seen. */
+export const recordsRead = createAction<Buckets>('records/read');
+
+function withBuckets(records: Records, buckets: Buckets): Records {
+  const tables = mapValues(buckets, (own, path) => patched(records[path], own));
+  return patched(records, tables) ?? EMPTY;
+}
 
 // Not a slice: Immer would walk and freeze every record of a large change.
 export function recordsReducer(records: Records = EMPTY, action: UnknownAction): Records {
-  if (!recordsChanged.match(action) && !recordsRead.match(action)) return records;
-  const tables = mapValues(action.payload, (patches, path) => {
-    const table = records[path];
-    const buckets = mapValues(patches, (patch, number) => patched(table?.[number], patch));
-    return patched(table, buckets);
-  });
-  return patched(records, tables) ?? EMPTY;
+  if (recordsRead.match(action)) return withBuckets(records, action.payload);
+  if (!recordsChanged.match(action)) return records;
+  const buckets = mapValues(action.payload, (patches, path) =>
+    mapValues(patches, (patch, number) => patched(records[path]?.[number], patch)),
+  );
+  return withBuckets(records, buckets);
 }

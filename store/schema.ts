@@ -2,11 +2,13 @@ import { z } from 'zod';
 
 import { ACCENT_NAMES, MARKER_SCALE, PIN_STYLES, THEME_CHOICES } from '@/lib/appearance';
 
+const YEAR_10000 = Date.UTC(10_000, 0);
+
 /** Milliseconds since 1970, within the years that ISO 8601 writes with four digits. */
-const date = z
-  .int()
-  .min(0)
-  .max(Date.UTC(9999, 11, 31));
+export const isDate = (value: unknown) =>
+  typeof value === 'number' && value >= 0 && value < YEAR_10000 && Number.isInteger(value);
+
+export const dateSchema = z.number().refine(isDate, 'Expected a date from 1970 on');
 export const amountSchema = z.int().min(1);
 
 /** Playthrough ids become part of storage keys. */
@@ -35,16 +37,16 @@ export const settingsSchema = z.object({
 
 /** What each table holds under an id. */
 export const valueSchemas = {
-  found: date,
-  objectives: date,
+  found: dateSchema,
+  objectives: dateSchema,
   pins: pinSchema,
   markerNotes: z.string(),
   planItems: z.object({ quantity: amountSchema, order: z.int() }),
   owned: amountSchema,
   gathered: z.literal(true),
-  favourites: date,
+  favourites: dateSchema,
   recipes: z.string(),
-  playthroughs: z.object({ name: z.string(), createdAt: date }),
+  playthroughs: z.object({ name: z.string(), createdAt: dateSchema }),
   settings: z.union(Object.values(settingsSchema.shape)),
   camera: cameraSchema,
 };

@@ -15,6 +15,7 @@ export const EMPTY: Readonly<Record<string, never>> = {};
 
 export const keyOf = (id: string) => `#${id}`;
 export const idOf = (key: string) => key.slice(1);
+export const isKey = (text: string) => text[0] === '#';
 
 export function bucketNumber(name: TableName, id: string): number {
   // An objective's id starts with its quest's, so that a quest's ticks share a bucket.

@@ -1,0 +1,65 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Appear, Button, Card, Icon, layout, Text } from '@/components/ui';
+import { space } from '@/constants/metrics';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { damageDismissed, flushRecords, selectHealth, type Trouble } from '@/store/health';
+
+import { NOTICES } from './notices';
+
+/** Lies over every screen, and says when records could not be read or saved. */
+export function RecordsNotices() {
+  const dispatch = useAppDispatch();
+  const { trouble, damaged } = useAppSelector(selectHealth);
+  // It covers the back button, so it can be put away. Saved shows a trouble for as long as it lasts.
+  const [dismissed, setDismissed] = useState<Trouble>();
+  if (dismissed && dismissed !== trouble) setDismissed(undefined);
+
+  if (trouble && !dismissed) {
+    return (
+      <Notice
+        {...NOTICES[trouble]}
+        onRetry={() => void dispatch(flushRecords())}
+        onDismiss={() => setDismissed(trouble)}
+      />
+    );
+  }
+  return damaged && <Notice {...NOTICES.damaged} onDismiss={() => dispatch(damageDismissed())} />;
+}
+
+type NoticeProps = (typeof NOTICES)[Trouble] & { onRetry?: () => void; onDismiss: () => void };
+
+function Notice({ message, detail, canRetry, onRetry, onDismiss }: NoticeProps) {
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return (
+    <Appear style={[styles.place, layout.column, layout.seeThrough, { top }]}>
+      <Card role="alert" surface="floating" style={styles.card}>
+        <View style={styles.news}>
+          <Icon name="warning" tone="danger" />
+          <View style={layout.fill}>
+            <Text variant="strong">{message}</Text>
+            <Text variant="caption" tone="muted">
+              {detail}
+            </Text>
+          </View>
+        </View>
+        <View style={[layout.wrap, styles.choices]}>
+          <Button kind="plain" tone="muted" label="Dismiss" onPress={onDismiss} />
+          {canRetry && <Button kind="plain" label="Try again" onPress={onRetry} />}
+        </View>
+      </Card>
+    </Appear>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', padding: space.sm },
+  card: { paddingBottom: space.xs },
+  news: { flexDirection: 'row', gap: space.md },
+  choices: { justifyContent: 'flex-end' },
+});
