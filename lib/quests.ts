@@ -1,9 +1,12 @@
 import type { Catalog } from './catalog';
+import { groupsOf, linesOf, type Line } from './groups';
+import { perCatalog } from './perCatalog';
 import type { Marker, Objective, Quest } from './schema';
+import { createSearchIndex, type Query } from './search';
 
-/** In the order of the list's segments. */
-export const QUEST_STATES = ['In progress', 'Completed', 'Not started'] as const;
-export type QuestState = (typeof QUEST_STATES)[number];
+export const QUEST_FILTERS = ['All', 'In progress', 'Completed', 'Not started'] as const;
+export type QuestFilter = (typeof QUEST_FILTERS)[number];
+export type QuestState = Exclude<QuestFilter, 'All'>;
 
 /** The objectives ticked in one quest. It may hold ids that an update has removed. */
 export type DoneIds = ReadonlySet<string>;
@@ -34,6 +37,28 @@ export function questsIn(catalog: Catalog, ticks: DoneByQuest, state: QuestState
   return catalog.quests().filter(({ id }) => stateOf(catalog, ticks, id) === state);
 }
 
+const questGroups = perCatalog((catalog) => groupsOf(catalog.quests(), 'Other quests'));
+const questIndex = perCatalog((catalog) => createSearchIndex(catalog.quests(), ({ name }) => name));
+
+/** These quests under their headings or, in a search, those of them that match, best first. */
+export function questLines(
+  catalog: Catalog,
+  quests: readonly Quest[],
+  query: Query,
+): Line<Quest>[] {
+  if (query.state !== 'ready') return linesOf(questGroups(catalog), quests);
+  return linesOf([{ heading: '', members: questIndex(catalog).find(query) }], quests);
+}
+
+/** The quests that come first, of those that exist. */
+export function questsBefore(catalog: Catalog, quest: Quest): Quest[] {
+  return [...new Set(quest.requires)].flatMap((id) => catalog.quest(id) ?? []);
+}
+
+export function questsAfter(catalog: Catalog, quest: Quest): Quest[] {
+  return catalog.quests().filter(({ requires }) => requires?.includes(quest.id));
+}
+
 /** The next objective of every quest in progress. */
 export function nextSteps(catalog: Catalog, ticks: DoneByQuest): Objective[] {
   return questsIn(catalog, ticks, 'In progress').flatMap(
@@ -55,15 +80,23 @@ export interface StepAtMarker {
   done: boolean;
 }
 
-/** The step that each marker stands for. One that several share shows the first still to do. */
+/**
+ * The step that each marker stands for. One that several share stands for the objective that is
+ * asked about, or else for the first still to do.
+ */
 export function stepsByMarker(
   objectives: readonly Objective[],
   doneIds: DoneIds,
+  askedId?: string,
 ): Map<string, StepAtMarker> {
   const steps = new Map<string, StepAtMarker>();
   objectives.forEach((objective, index) => {
     const step = { objective, number: index + 1, done: doneIds.has(objective.id) };
-    for (const id of objective.markerIds) if (steps.get(id)?.done !== false) steps.set(id, step);
+    for (const id of objective.markerIds) {
+      const earlier = steps.get(id);
+      const givesWay = !earlier || (earlier.done && earlier.objective.id !== askedId);
+      if (givesWay || objective.id === askedId) steps.set(id, step);
+    }
   });
   return steps;
 }

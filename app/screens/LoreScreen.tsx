@@ -1,9 +1,12 @@
-import { Screen, ScreenHeader } from '@/components/ui';
+import { LoreHeader } from '@/components/lore/LoreHeader';
+import { LoreList } from '@/components/lore/LoreList';
+import { Screen } from '@/components/ui';
 
 export function LoreScreen() {
   return (
     <Screen>
-      <ScreenHeader title="Lore" />
+      <LoreHeader />
+      <LoreList />
     </Screen>
   );
 }

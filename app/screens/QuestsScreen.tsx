@@ -1,9 +1,12 @@
-import { Screen, ScreenHeader } from '@/components/ui';
+import { QuestList } from '@/components/quests/list/QuestList';
+import { QuestsHeader } from '@/components/quests/list/QuestsHeader';
+import { Screen } from '@/components/ui';
 
 export function QuestsScreen() {
   return (
     <Screen>
-      <ScreenHeader title="Quests" />
+      <QuestsHeader />
+      <QuestList />
     </Screen>
   );
 }

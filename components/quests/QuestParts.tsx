@@ -1,32 +1,55 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Badge, knownGlyph, Track, useTheme, Well } from '@/components/ui';
+import { Badge, knownGlyph, Track, useTheme, Well, type IconName } from '@/components/ui';
+import { corner, space } from '@/constants/metrics';
 import type { Tone } from '@/constants/theme';
+import { useQuestProgress } from '@/hooks/useQuests';
 import { hueFor } from '@/lib/palette';
 import type { QuestProgress, QuestState } from '@/lib/quests';
 import type { Quest } from '@/lib/schema';
 
-export const STATE_TONES: Record<QuestState, Tone> = {
+const STATE_TONES: Record<QuestState, Tone> = {
   'Not started': 'muted',
   'In progress': 'accent',
   Completed: 'done',
 };
 
+const MOST_NOTCHES = 12;
+
 export function QuestWell({ quest }: { quest: Quest }) {
   return <Well glyph={knownGlyph(quest.icon, 'flag-variant')} colour={hueFor(quest.sort)} />;
 }
 
-export function QuestCount({ progress: { state, done, total } }: { progress: QuestProgress }) {
-  return <Badge label={`${done}/${total}`} tone={STATE_TONES[state]} />;
+export function QuestCount({ progress, icon }: { progress: QuestProgress; icon?: IconName }) {
+  const { state, done, total } = progress;
+  return (
+    <Badge label={`${done}/${total}`} tone={STATE_TONES[state]} icon={icon} style={styles.count} />
+  );
 }
 
-interface TrackProps {
-  progress: QuestProgress;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function QuestTrack({ progress: { state, done, total }, style }: TrackProps) {
+/** A notch for each objective, so that a step that was skipped shows as a gap. */
+export function QuestTrack({ questId, style }: { questId: string; style?: StyleProp<ViewStyle> }) {
   const { colours } = useTheme();
-  const colour = state === 'Completed' ? colours.done : undefined;
-  return <Track done={done} total={total} colour={colour} style={style} />;
+  const { objectives, doneIds, state, done, total } = useQuestProgress(questId);
+  const colour = state === 'Completed' ? colours.done : colours.accentFill[0];
+  if (total === 0 || total > MOST_NOTCHES) {
+    // Keyed, or a recycled card would glide from the last quest's length.
+    return <Track key={questId} done={done} total={total} colour={colour} style={style} />;
+  }
+  return (
+    <View style={[styles.notches, style]}>
+      {objectives.map(({ id }, index) => (
+        <View
+          key={index}
+          style={[styles.notch, { backgroundColor: doneIds.has(id) ? colour : colours.border }]}
+        />
+      ))}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  count: { flexDirection: 'row-reverse' },
+  notches: { flexDirection: 'row', gap: space.xs },
+  notch: { flex: 1, height: space.xs + space.hair, borderRadius: corner.pill },
+});

@@ -21,7 +21,7 @@ export function QuestRow({ quest }: { quest: Quest }) {
       trailing={<QuestCount progress={progress} />}
       onPress={() => open({ name: 'Quest', params: { id: quest.id } })}
     >
-      {next && <QuestTrack progress={progress} style={styles.track} />}
+      {next && <QuestTrack questId={quest.id} style={styles.track} />}
     </Row>
   );
 }

@@ -6,7 +6,7 @@ const CURVES = { glide: cubicBezier(0.2, 0.8, 0.3, 1), spring: cubicBezier(0.3, 
 
 /** A style for an `Animated.View` that eases changes to a property, unless motion is reduced. */
 export function useMotion(
-  property: 'transform' | 'width' | 'all',
+  property: 'transform' | 'width' | 'height' | 'all',
   curve: keyof typeof CURVES = 'glide',
 ) {
   if (useReducedMotion()) return undefined;

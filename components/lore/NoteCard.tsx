@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+
+import { Card, Stressed, Tap, Text, Tick } from '@/components/ui';
+import { space } from '@/constants/metrics';
+import { face } from '@/constants/type';
+import { useOpen } from '@/hooks/useOpen';
+import { excerptOf } from '@/lib/lore';
+import type { LoreNote } from '@/lib/schema';
+import { matchRange, type Query } from '@/lib/search';
+
+import { useNoteMark } from './useNoteMark';
+
+export function NoteCard({ note, query }: { note: LoreNote; query: Query }) {
+  const open = useOpen();
+  const mark = useNoteMark(note);
+  return (
+    <Card
+      testID={`note-${note.id}`}
+      surface={mark?.found ? 'parchment' : 'card'}
+      style={styles.card}
+    >
+      <Tap
+        aria-label={note.title}
+        onPress={() => open({ name: 'Note', params: { id: note.id } })}
+        style={[styles.words, mark && styles.besideTick]}
+      >
+        <Text variant="loreHeading" tone="ink" numberOfLines={3}>
+          <Stressed text={note.title} range={matchRange(note.title, query)} />
+        </Text>
+        <Text variant="strong" tone="fadedInk" numberOfLines={2} style={styles.excerpt}>
+          <Stressed {...excerptOf(note, query)} />
+        </Text>
+      </Tap>
+      {mark && (
+        <Tap
+          role="checkbox"
+          aria-label="Found"
+          aria-checked={mark.found}
+          onPress={mark.toggle}
+          style={styles.tick}
+        >
+          {/* Keyed, or a recycled card would animate from the last note's tick. */}
+          <Tick key={note.id} checked={mark.found} />
+        </Tap>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', padding: 0, marginBottom: space.sm + space.hair },
+  words: {
+    flex: 1,
+    gap: space.hair,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md + space.hair,
+  },
+  besideTick: { paddingRight: 0 },
+  excerpt: { fontFamily: face.lore },
+  tick: { justifyContent: 'center', paddingLeft: space.md, paddingRight: space.lg },
+});
