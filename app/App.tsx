@@ -26,19 +26,17 @@ export function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <RecordsGate>
           <ChosenTheme>
-            {fontsSettled && (
-              <ErrorBoundary onCrash={SplashScreen.hide}>
-                {(recovering) => (
-                  <ConfirmProvider>
-                    <ToastProvider>
-                      <ContentGate onReady={SplashScreen.hide}>
-                        <Navigation ignoreLink={recovering} />
-                      </ContentGate>
-                    </ToastProvider>
-                  </ConfirmProvider>
-                )}
-              </ErrorBoundary>
-            )}
+            <ErrorBoundary onCrash={SplashScreen.hide}>
+              {(recovering) => (
+                <ConfirmProvider>
+                  <ToastProvider>
+                    <ContentGate awaitingFonts={!fontsSettled} onReady={SplashScreen.hide}>
+                      <Navigation ignoreLink={recovering} />
+                    </ContentGate>
+                  </ToastProvider>
+                </ConfirmProvider>
+              )}
+            </ErrorBoundary>
           </ChosenTheme>
         </RecordsGate>
       </SafeAreaProvider>

@@ -36,7 +36,5 @@ export function check<Schema extends z.ZodType>(
   throw new ContentError(code, { detail, cause: result.error });
 }
 
-export function parseManifest(text: string): Manifest {
-  if (text.trimStart().startsWith('<')) throw new ContentError('notContent');
-  return check(manifestSchema, parseJson(text, 'badManifest'), 'badManifest');
-}
+export const parseManifest = (text: string): Manifest =>
+  check(manifestSchema, parseJson(text, 'badManifest'), 'badManifest');

@@ -1,7 +1,5 @@
 import { strFromU8 } from 'fflate';
 
-import { uncached } from '@/platform/uncached';
-
 import { parseManifest } from './checks';
 import { getBytes } from './request';
 import type { ContentSource } from './source';
@@ -14,12 +12,9 @@ const climbs = (path: string) => path.split(/[/\\]/).includes('..');
 export function createHttpSource(manifestUrl: string): ContentSource {
   const folder = new URL('.', manifestUrl).href;
   return {
-    async getManifest() {
-      const bytes = await getBytes(manifestUrl, { limit: 'manifest', config: uncached() });
-      return parseManifest(strFromU8(bytes));
-    },
+    getManifest: async () => parseManifest(strFromU8(await getBytes(manifestUrl, 'manifest'))),
     getBundle: ({ bundleUrl }, onBytes) =>
-      getBytes(new URL(bundleUrl, manifestUrl).href, { limit: 'zip', onBytes }),
+      getBytes(new URL(bundleUrl, manifestUrl).href, 'zip', onBytes),
     tileUrl: (z, x, y, tileVersion) => `${folder}${encodePath(tileVersion)}/${z}/${x}/${y}`,
     imageUrl: (key) => (climbs(key) ? undefined : `${folder}images/${encodePath(key)}`),
   };

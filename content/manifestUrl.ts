@@ -1,13 +1,13 @@
+import { ContentError } from '@/lib/errors';
 import { servedFrom } from '@/platform/servedFrom';
 
+/** Throws when there is none that this build can use: a store build has no origin to look on. */
 export function manifestUrl(): string {
-  const origin = servedFrom();
-  const setting = process.env.EXPO_PUBLIC_MANIFEST_URL;
-  if (!setting && !origin) {
-    throw new Error(
-      'This build has no content host. Set EXPO_PUBLIC_MANIFEST_URL and build again.',
-    );
-  }
+  if (globalThis.isSecureContext === false) throw new ContentError('insecure');
   const beside = __DEV__ ? '/sample-world/manifest.json' : '/content/manifest.json';
-  return new URL(setting || beside, origin).href;
+  try {
+    return new URL(process.env.EXPO_PUBLIC_MANIFEST_URL || beside, servedFrom()).href;
+  } catch (cause) {
+    throw new ContentError('noHost', { cause });
+  }
 }

@@ -1,20 +1,16 @@
-import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import axios, { isAxiosError } from 'axios';
 
 import { ContentError } from '@/lib/errors';
 import { CONTENT_LIMITS } from '@/lib/limits';
+import { uncached } from '@/platform/uncached';
 
 import { tooLarge } from './checks';
 import { TIMEOUT_MS, type OnBytes } from './source';
 
-interface Options {
-  limit: 'manifest' | 'zip';
-  /** With this, the time limit starts again whenever bytes arrive. */
-  onBytes?: OnBytes;
-  config?: AxiosRequestConfig;
-}
+type Limit = 'manifest' | 'zip';
 
 /** A GET with a time limit of our own: axios's is total time on Android, and idle time on iOS. */
-export async function getBytes(url: string, { limit, onBytes, config }: Options) {
+async function request(url: string, limit: Limit, onBytes?: OnBytes) {
   const controller = new AbortController();
   let stoppedFor: ContentError | undefined;
   let started = false;
@@ -28,7 +24,7 @@ export async function getBytes(url: string, { limit, onBytes, config }: Options)
 
   try {
     const { data } = await axios.get<ArrayBuffer>(url, {
-      ...config,
+      ...uncached(url),
       responseType: 'arraybuffer',
       signal: controller.signal,
       onDownloadProgress({ loaded, total }) {
@@ -40,7 +36,7 @@ export async function getBytes(url: string, { limit, onBytes, config }: Options)
         onBytes(loaded, total);
       },
     });
-    if (data.byteLength <= CONTENT_LIMITS[limit]) return new Uint8Array(data);
+    return new Uint8Array(data);
   } catch (cause) {
     if (stoppedFor) throw stoppedFor;
     const status = (isAxiosError(cause) && cause.response?.status) || 0;
@@ -51,5 +47,15 @@ export async function getBytes(url: string, { limit, onBytes, config }: Options)
     controller.abort();
     clearTimeout(clock);
   }
-  throw tooLarge(limit);
+}
+
+const isWebPage = (bytes: Uint8Array) =>
+  /^(\xEF\xBB\xBF)?\s*</.test(String.fromCharCode(...bytes.subarray(0, 256)));
+
+/** With `onBytes`, the time limit starts again whenever bytes arrive. */
+export async function getBytes(url: string, limit: Limit, onBytes?: OnBytes) {
+  const bytes = await request(url, limit, onBytes);
+  if (bytes.length > CONTENT_LIMITS[limit]) throw tooLarge(limit);
+  if (isWebPage(bytes)) throw new ContentError('notContent');
+  return bytes;
 }

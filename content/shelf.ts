@@ -1,39 +1,49 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { files } from '@/platform/files';
 
-import { readEdition, type Edition } from './edition';
+import { readEdition, verifyEdition, writeEdition, type Edition } from './edition';
 
 // No phone can replace a folder atomically. So each edition gets a folder of its own, and one
-// AsyncStorage value, whose write is atomic, names the one in use.
+// note, whose write is atomic, points at the one in use.
 
-const POINTER = 'content/current';
+const POINTER = 'edition';
 const SHELF = 'content';
+
+/** A folder is named by its edition's seal, and by this too when it replaces a damaged twin. */
+const AGAIN = '-again';
 
 export const STAGING = `${SHELF}/staging`;
 
-/** The edition in use. Damaged files count as none, so that they are downloaded again. */
-export async function readCurrent(): Promise<Edition | undefined> {
+/** Damaged files count as none, so that they are downloaded again. */
+async function fromCurrent<Result>(
+  read: (folder: string, seal: string) => Promise<Result>,
+): Promise<Result | undefined> {
+  const name = await files.readNote(POINTER);
+  if (!name) return undefined;
   try {
-    const name = await AsyncStorage.getItem(POINTER);
-    return name ? await readEdition(`${SHELF}/${name}`) : undefined;
+    return await read(`${SHELF}/${name}`, name.replace(AGAIN, ''));
   } catch {
-    return undefined;
+    // Another tab may have switched editions, and swept this one away, while it was being read.
+    return (await files.readNote(POINTER)) === name ? undefined : fromCurrent(read);
   }
 }
 
-/** Makes a staged folder the edition in use. */
-export async function promote(staged: string, hash: string) {
-  const plain = hash.slice(0, 16);
-  // The same bundle comes again under a new version, or to replace a damaged copy.
-  const name = plain === (await AsyncStorage.getItem(POINTER)) ? `${plain}-again` : plain;
+export const readCurrent = () => fromCurrent(readEdition);
+
+/** The manifest of the edition in use, if none of its bytes has changed. */
+export const verifyCurrent = () => fromCurrent(verifyEdition);
+
+/** Stores an edition and makes it the one in use. */
+export async function shelve(edition: Edition) {
+  const staged = `${STAGING}/edition`;
+  const seal = await writeEdition(staged, edition);
+  const name = seal === (await files.readNote(POINTER)) ? seal + AGAIN : seal;
   await files.moveFolder(staged, `${SHELF}/${name}`);
-  await AsyncStorage.setItem(POINTER, name);
+  await files.writeNote(POINTER, name);
 }
 
 /** Removes all but the edition in use: the one before it, and what a failure or crash left. */
 export async function sweep() {
-  const current = await AsyncStorage.getItem(POINTER);
+  const current = await files.readNote(POINTER);
   for (const name of await files.list(SHELF)) {
     if (name !== current) await files.remove(`${SHELF}/${name}`);
   }

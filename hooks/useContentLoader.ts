@@ -1,38 +1,81 @@
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { queryOptions, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import noop from 'lodash/noop';
+import { useRef, useState } from 'react';
 
 import type { Edition } from '@/content/edition';
-import { install, type InstallProgress } from '@/content/install';
+import type { InstallProgress, OnProgress } from '@/content/install';
+import { freeUnused } from '@/content/pictures/free';
 import { readCurrent } from '@/content/shelf';
 import type { ContentSource } from '@/content/source';
+import { update } from '@/content/update';
 import { createCatalog } from '@/lib/catalog';
+import { hasCode } from '@/lib/errors';
+
+import type { Updates, UpdateStatus } from './useUpdates';
+
+/** A failure this soon may be a blip, and is tried once more. Nobody waits twice for a slow one. */
+const QUICK_FAILURE_MS = 2000;
+const RETRY_DELAY_MS = 400;
 
 const catalogOf = ({ content, manifest }: Edition) => createCatalog(content, manifest);
 
-const installedQuery = queryOptions({
+const installed = queryOptions({
   queryKey: ['content', 'installed'],
   async queryFn() {
-    const edition = await readCurrent();
+    // Storage that cannot be opened fails the download too, which then says so.
+    const edition = await readCurrent().catch(noop);
     return edition ? catalogOf(edition) : null;
   },
 });
 
+async function refresh(client: QueryClient, source: ContentSource, report: OnProgress) {
+  const before = client.getQueryData(installed.queryKey);
+  const edition = await update(source, before?.manifest.version, report);
+  const after = edition ? client.setQueryData(installed.queryKey, catalogOf(edition)) : before;
+  // What cannot be freed now is freed after the next check.
+  if (after) await freeUnused(after).catch(noop);
+  return before && before.manifest.version !== after?.manifest.version ? 'updated' : 'current';
+}
+
+/**
+ * Reads the stored content, and only then looks for an update. `catalog` is undefined until that
+ * read ends, and null while there is no content.
+ */
 export function useContentLoader(source: ContentSource) {
   const client = useQueryClient();
   const [progress, setProgress] = useState<InstallProgress>();
-  const { data: catalog } = useQuery(installedQuery);
-  const update = useQuery({
+  const [asked, setAsked] = useState(false);
+  const startedAt = useRef(0);
+
+  const { data: catalog } = useQuery(installed);
+  const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['content', 'update'],
     enabled: catalog !== undefined,
-    async queryFn() {
-      const manifest = await source.getManifest();
-      const installed = client.getQueryData(installedQuery.queryKey);
-      if (manifest.version === installed?.manifest.version) return 'current';
-      const edition = await install(source, manifest, setProgress);
-      client.setQueryData(installedQuery.queryKey, catalogOf(edition));
-      return 'updated';
+    queryFn() {
+      startedAt.current = Date.now();
+      setProgress(undefined);
+      return refresh(client, source, setProgress);
     },
+    retry: (retries, failure) =>
+      retries === 0 &&
+      hasCode(failure, 'unreachable', 'interrupted', 'refused') &&
+      Date.now() - startedAt.current < QUICK_FAILURE_MS,
+    retryDelay: RETRY_DELAY_MS,
   });
-  const failed = update.isError && !update.isFetching;
-  return { catalog, progress, failed, check: () => void update.refetch({ cancelRefetch: false }) };
+
+  function status(): UpdateStatus {
+    if (error && !isFetching) {
+      const offline = hasCode(error, 'unreachable') && !progress;
+      return { phase: 'failed', cause: error.message, offline };
+    }
+    return data && !isFetching ? { phase: data } : { phase: 'working', progress };
+  }
+
+  function check() {
+    setAsked(true);
+    void refetch({ cancelRefetch: false });
+  }
+
+  const updates: Updates = { status: status(), asked, check };
+  return { catalog, updates };
 }

@@ -1,5 +1,8 @@
 /** Each way that getting content can fail, in the words that the player reads. */
 const EXPLANATIONS = {
+  noHost:
+    'This build has no content server. Set EXPO_PUBLIC_MANIFEST_URL to its manifest’s address and build again.',
+  insecure: 'A browser can check and keep game data only on an https:// or localhost address.',
   unreachable: 'The content server could not be reached.',
   timeout: 'The content server stopped answering.',
   refused: 'The content server answered with an error.',
@@ -32,7 +35,8 @@ export const hasCode = (error: unknown, ...codes: ContentErrorCode[]) =>
   error instanceof ContentError && codes.includes(error.code);
 
 /** Android, iOS and browsers each name a full disk only in the error's text. */
-export const isDiskFull = (error: unknown) => /ENOSPC|space|quota/i.test(String(error));
+export const isDiskFull = (error: unknown) =>
+  /ENOSPC|(no|of|enough) space|quota/i.test(String(error));
 
 /** For work in which whatever was not explained on the spot can only be the storage's fault. */
 export function asContentError(cause: unknown): ContentError {

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
 import once from 'lodash/once';
 import uniqueId from 'lodash/uniqueId';
@@ -40,19 +41,31 @@ export const files: Files = {
   async writeChunks(path, chunks) {
     const file = fileAt(path);
     file.create({ intermediates: true, overwrite: true });
-    for await (const chunk of chunks) file.write(chunk, { append: true });
+    // Appending without a handle meets a full disk with an Objective-C exception on iOS.
+    const handle = file.open();
+    try {
+      for await (const chunk of chunks) handle.writeBytes(chunk);
+    } finally {
+      handle.close();
+    }
   },
+
+  writeNote: (name, text) => AsyncStorage.setItem(`files/${name}`, text),
+  readNote: async (name) => (await AsyncStorage.getItem(`files/${name}`)) ?? undefined,
 
   moveFolder: async (from, to) => folderAt(from).move(withParents(folderAt(to))),
   remove: async (path) => remove(path),
 
   async list(path) {
     const folder = folderAt(path);
-    // `list()` would build a native object for each of thousands of tiles.
-    return folder.info().files ?? [];
+    return folder.exists ? folder.list().map(({ name }) => name) : [];
   },
 
-  sizeOf: async (path) => folderAt(path).info().size ?? 0,
+  async survey(path) {
+    // `list()` would build a native object for each file.
+    const info = folderAt(path).info();
+    return { names: info.files ?? [], bytes: info.size ?? 0 };
+  },
 
   async find(path) {
     const file = fileAt(path);

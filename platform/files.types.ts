@@ -22,14 +22,17 @@ export interface Files {
   /** Not atomic: a crash can leave part of the file. */
   write(path: string, text: string): Promise<void>;
   writeChunks(path: string, chunks: Chunks): Promise<void>;
+  /** A short text under a name of its own. Unlike a file, it is replaced whole or not at all. */
+  writeNote(name: string, text: string): Promise<void>;
+  readNote(name: string): Promise<string | undefined>;
   /** Renames a folder. Nothing may be at `to` yet. */
   moveFolder(from: string, to: string): Promise<void>;
   /** Removes a file or a whole folder, if there is one. */
   remove(path: string): Promise<void>;
-  /** The names directly inside a folder. */
+  /** The names directly inside a folder that has few, however much lies below them. */
   list(folder: string): Promise<string[]>;
-  /** The bytes that a folder of downloads takes. */
-  sizeOf(folder: string): Promise<number>;
+  /** The names and the total size of the files in a folder, which may hold thousands. */
+  survey(folder: string): Promise<{ names: string[]; bytes: number }>;
   find(path: string): Promise<KeptFile | undefined>;
   /** Keeps the whole file or none of it. Gives the HTTP status instead when that is not 2xx. */
   download(url: string, path: string, options: DownloadOptions): Promise<KeptFile | number>;

@@ -5,14 +5,21 @@ import sumBy from 'lodash/sumBy';
 import { HEAD_LENGTH, type Files, type KeptFile } from './files.types';
 
 const STORE = 'files';
+const NOTES = 'notes';
 
 /** A file is one record under its path, and a folder is the paths that start with its own. */
 interface Schema extends DBSchema {
   [STORE]: { key: string; value: Blob };
+  [NOTES]: { key: string; value: string };
 }
 
 const database = once(() =>
-  openDB<Schema>('wildmark-files', 1, { upgrade: (created) => created.createObjectStore(STORE) }),
+  openDB<Schema>('wildmark-files', 1, {
+    upgrade(created) {
+      created.createObjectStore(STORE);
+      created.createObjectStore(NOTES);
+    },
+  }),
 );
 
 const inside = (folder: string) => IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
@@ -40,6 +47,10 @@ export const files: Files = {
     await put(path, new Blob(parts));
   },
 
+  // Not in localStorage, where a tab can read an old value after another tab has written it.
+  writeNote: async (name, text) => void (await (await database()).put(NOTES, text, name)),
+  readNote: async (name) => (await database()).get(NOTES, name),
+
   async moveFolder(from, to) {
     const { store, done } = (await database()).transaction(STORE, 'readwrite');
     const move = async () => {
@@ -61,7 +72,10 @@ export const files: Files = {
     return [...new Set(paths.map((path) => path.slice(folder.length + 1).replace(/\/.*/, '')))];
   },
 
-  sizeOf: async (folder) => sumBy(await (await database()).getAll(STORE, inside(folder)), 'size'),
+  survey: async (folder) => ({
+    names: await files.list(folder),
+    bytes: sumBy(await (await database()).getAll(STORE, inside(folder)), 'size'),
+  }),
 
   async find(path) {
     const blob = await get(path);

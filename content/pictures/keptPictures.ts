@@ -11,7 +11,8 @@ import { downloadPicture } from './download';
 import { picturePath, tileFolder } from './paths';
 import { createSharedWork } from './sharedWork';
 
-const DOWNLOADS_AT_ONCE = 8;
+/** As many as a browser opens to one host: more would spend their time limit in its queue. */
+const DOWNLOADS_AT_ONCE = 6;
 
 /** Many screens' worth. In a browser each open URI holds on to its picture's bytes. */
 const OPEN_AT_ONCE = 512;
@@ -19,6 +20,8 @@ const OPEN_AT_ONCE = 512;
 export interface KeptPictures extends PictureSource {
   /** Sees that a picture is on the device. Gives nothing when the host has no such picture. */
   keep(address: PictureAddress, signal?: AbortSignal): Promise<KeptFile | undefined>;
+  /** Lets go of every URI handed out. What is drawn stays, and later loads start afresh. */
+  closeAll(): void;
 }
 
 /** Tiles and pictures, fetched once into lasting storage and always drawn from there. */
@@ -79,6 +82,7 @@ export function createKeptPictures(source: ContentSource, tileVersion: string): 
   return {
     peek,
     keep,
+    closeAll: () => [...open.keys()].forEach(close),
     async load(address, signal) {
       const uri = peek(address) ?? (await keepAndOpen(address, signal));
       if (!uri) throw new Error('The content host has no such picture.');

@@ -99,12 +99,19 @@ export class Directory extends Item {
     makeFolders(this.path);
   }
 
+  list() {
+    if (!this.exists) throw new Error(`${this.path} does not exist`);
+    return [...disk.files.keys(), ...disk.folders]
+      .filter((uri) => parentOf(uri) === this.path)
+      .map((uri) => (disk.folders.has(uri) ? new Directory(uri) : new File(uri)));
+  }
+
   info() {
     if (!this.exists) return { exists: false };
     const inside = under(this.path, [...disk.files.keys(), ...disk.folders]);
     return {
       exists: true,
-      files: inside.filter((uri) => parentOf(uri) === this.path).map((uri) => new Item(uri).name),
+      files: this.list().map(({ name }) => name),
       size: inside.reduce((sum, uri) => sum + (disk.files.get(uri)?.length ?? 0), 0),
     };
   }
@@ -177,7 +184,11 @@ export class File extends Item {
 
   open() {
     const bytes = this.bytesSync();
-    return { readBytes: (length: number) => bytes.slice(0, length), close() {} };
+    return {
+      readBytes: (length: number) => bytes.slice(0, length),
+      writeBytes: (more: Uint8Array) => append(this.path, more),
+      close() {},
+    };
   }
 }
 

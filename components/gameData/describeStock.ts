@@ -1,0 +1,29 @@
+import type { Stock } from '@/content/pictures/offline';
+import { countOf, formatCount } from '@/lib/format';
+import { formatBytes } from '@/lib/formatBytes';
+
+/** The offline copy in words. `fullSize` is known only if the manifest states it. */
+export function describeStock({ download, kept, total, bytes }: Stock, fullSize?: number) {
+  const used = formatBytes(bytes);
+  if (download === 'unasked') {
+    const size = fullSize ? formatBytes(fullSize) : countOf(total, 'file');
+    return {
+      title: 'Map and pictures',
+      detail: `${size} in all. What you have viewed is kept already${bytes > 0 ? ` (${used})` : ''}.`,
+      action: 'Download for offline',
+    };
+  }
+  if (download === 'begun') {
+    return {
+      title: 'Map and pictures',
+      detail: `${formatCount(kept)} of ${countOf(total, 'file')} on this device`,
+      action: 'Resume download',
+    };
+  }
+  if (kept >= total) return { title: 'Ready for offline', detail: `${used} on this device` };
+  return {
+    title: 'Downloaded, with gaps',
+    detail: `${used} on this device. The content server lacks ${countOf(total - kept, 'file')}.`,
+    action: 'Try again',
+  };
+}

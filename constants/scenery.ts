@@ -1,0 +1,33 @@
+/** The first-launch picture's inks: dawn in the light theme, and night in the dark. */
+export const scenery = {
+  light: {
+    sky: ['#FFF9F0', '#FFD9A8'],
+    glow: '#FFFFFF',
+    stars: '#F0B878',
+    farRange: '#F3C49B',
+    rock: '#E2AE88',
+    rockShade: '#C98F72',
+    snow: '#FFF6EA',
+    farWoods: '#9DAE7C',
+    woods: '#5F8F5E',
+    meadow: '#A9C47C',
+    pine: '#35704C',
+    pineShade: '#27573F',
+    trail: '#7A4E26',
+  },
+  dark: {
+    sky: ['#0D0D0F', '#3D2430'],
+    glow: '#6B3B2A',
+    stars: '#F7D9A8',
+    farRange: '#382838',
+    rock: '#463A52',
+    rockShade: '#30283E',
+    snow: '#A99BB5',
+    farWoods: '#22303A',
+    woods: '#1A2E2E',
+    meadow: '#2A4434',
+    pine: '#15291F',
+    pineShade: '#0F1E18',
+    trail: '#FDB05C',
+  },
+} as const;
