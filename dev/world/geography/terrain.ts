@@ -1,6 +1,6 @@
 import type { Point } from '@/lib/geometry';
 
-import { depthInside, distanceTo, type Field, sampled } from '../maths/field';
+import { depthInDiscs, depthInside, distanceTo, type Field, sampled } from '../maths/field';
 import { curveThrough, distance } from '../maths/lines';
 import { lerp, ramp } from '../maths/numbers';
 import { noiseFor } from '../maths/random';
@@ -24,6 +24,16 @@ const places = Object.values(PLACES);
 export const land = roughened('coast', depthInside([MAINLAND, ...ISLES]), 560, 72);
 export const tarn = roughened('tarn', depthInside([TARN, TARN_ISLAND]), 420, 32);
 export const ice = roughened('ice', depthInside([FROZEN_LAKE]), 380, 34);
+
+const rivers = depthInDiscs(
+  RIVERS.flatMap(({ course, sourceWidth, mouthWidth }) =>
+    curveThrough(course, 3).map((middle, index, { length }) => ({
+      ...middle,
+      radius: lerp(sourceWidth, mouthWidth, index / length) / 2,
+    })),
+  ),
+  4,
+);
 
 export const toRoad = distanceTo([...HIGHWAYS, ...TRAILS].flat());
 export const toRiver = distanceTo(RIVERS.flatMap((river) => river.course));
@@ -51,6 +61,12 @@ export const pools: Field = (x, y) => {
   if (wet < -1.5) return wet;
   const room = Math.min(toRoad(x, y), toRiver(x, y) - 40, toPlace(x, y) + 40, land(x, y) - 50);
   return wet + poolNoise(x, y * 1.7) - 1.5 * ramp(room, 70, 0);
+};
+
+/** Roughly how far a point is from open water of any kind; negative in it. */
+export const dry: Field = (x, y) => {
+  const inland = land(x, y);
+  return inland < 0 ? inland : Math.min(inland, -tarn(x, y), -rivers(x, y), -pools(x, y) * 70);
 };
 
 const woodNoise = noiseFor('woods', 760, 3);
@@ -89,21 +105,12 @@ export type Ground =
   | 'town'
   | 'road';
 
-function inRiver(point: Point): boolean {
-  return RIVERS.some(({ course, sourceWidth, mouthWidth }) =>
-    course.some(
-      (middle, index) =>
-        distance(middle, point) < lerp(sourceWidth, mouthWidth, index / course.length) / 2,
-    ),
-  );
-}
-
 /** What the map shows at a point. The frozen lake and the fen's pools count as lake. */
 export function groundAt(point: Point): Ground {
   const { x, y } = point;
   if (land(x, y) < 0) return 'sea';
   if (tarn(x, y) > 0 || ice(x, y) > 0 || pools(x, y) > 0) return 'lake';
-  if (toRiver(x, y) < 50 && inRiver(point)) return 'river';
+  if (rivers(x, y) > 0) return 'river';
   if (places.some((place) => place.kind === 'town' && distance(place, point) < place.radius)) {
     return 'town';
   }

@@ -1,4 +1,6 @@
-import { closed, curveThrough, type Line, segments } from './lines';
+import range from 'lodash/range';
+
+import { closed, curveThrough, type Disc, distance, type Line, segments } from './lines';
 
 /** The side of the square world, in map pixels. */
 export const WORLD_SIZE = 8192;
@@ -17,6 +19,11 @@ export function sampled(field: Field, cell = CELL): Field {
       values[row * side + column] = field(column * cell, row * cell);
     }
   }
+  return interpolated(values, cell);
+}
+
+function interpolated(values: Float32Array, cell: number): Field {
+  const side = WORLD_SIZE / cell + 1;
   const last = WORLD_SIZE - 0.01;
   return (x, y) => {
     const across = (x < 0 ? 0 : x > last ? last : x) / cell;
@@ -53,7 +60,7 @@ export function distanceTo(points: Line, cell = CELL): Field {
   for (let index = nearest.length - side - 2; index >= 0; index--) {
     for (const step of neighbours) offer(index, nearest[index + step]);
   }
-  return sampled((x, y) => (squares[(y / cell) * side + x / cell] ?? 0) ** 0.5, cell);
+  return interpolated(squares.map(Math.sqrt), cell);
 }
 
 /** How far inside the rounded outlines a point is; negative outside them. */
@@ -68,4 +75,23 @@ export function depthInside(outlines: readonly Line[]): Field {
     const passed = crossings[y / CELL]?.filter((crossing) => crossing < x).length ?? 0;
     return passed % 2 === 1 ? toEdge(x, y) : -toEdge(x, y);
   });
+}
+
+/** How far inside the nearest disc a point is. It is exact only close to the discs. */
+export function depthInDiscs(discs: readonly Disc[], cell: number): Field {
+  const side = WORLD_SIZE / cell + 1;
+  const margin = cell * 3;
+  const depths = new Float32Array(side * side).fill(-WORLD_SIZE);
+  for (const disc of discs) {
+    const reach = disc.radius + margin;
+    const cells = (middle: number) =>
+      range(Math.ceil((middle - reach) / cell), (middle + reach) / cell);
+    for (const row of cells(disc.y)) {
+      for (const column of cells(disc.x)) {
+        const depth = disc.radius - distance(disc, { x: column * cell, y: row * cell });
+        depths[row * side + column] = Math.max(depths[row * side + column] ?? depth, depth);
+      }
+    }
+  }
+  return interpolated(depths, cell);
 }

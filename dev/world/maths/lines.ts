@@ -1,9 +1,15 @@
 import type { Point } from '@/lib/geometry';
 
 import { lerp, ramp, TURN } from './numbers';
-import { noiseFor } from './random';
+import { noiseFor, type Random } from './random';
 
 export type Line = readonly Point[];
+
+export interface Disc extends Point {
+  radius: number;
+}
+
+export const ORIGIN: Point = { x: 0, y: 0 };
 
 /** Reads `x, y, x, y, ...` as points. */
 export function line(coordinates: readonly number[]): Point[] {
@@ -18,6 +24,21 @@ export function distance(a: Point, b: Point): number {
 
 export function towards(from: Point, to: Point, share: number): Point {
   return { x: lerp(from.x, to.x, share), y: lerp(from.y, to.y, share) };
+}
+
+export function moved(point: Point, east: number, south: number): Point {
+  return { x: point.x + east, y: point.y + south };
+}
+
+/** The point that lies a share of the way along a line of evenly spaced points. */
+export function along(points: Line, share: number): Point {
+  const steps = share * (points.length - 1);
+  const from = points[Math.floor(steps)] ?? ORIGIN;
+  return towards(from, points[Math.ceil(steps)] ?? from, steps % 1);
+}
+
+export function reversed(points: Line): Point[] {
+  return [...points].reverse();
 }
 
 export function segments(points: Line): [Point, Point][] {
@@ -62,4 +83,25 @@ export function meander(points: Line, sway: number): Point[] {
     const reach = sway * ramp(Math.min(index, curve.length - 1 - index), 0, 24);
     return { x: x + swayX(x, y) * reach, y: y + swayY(x, y) * reach };
   });
+}
+
+/** A jagged line that runs off over the ground in some direction, a `stride` at a time. */
+export function crack(random: Random, start: Point, stride: number): Point[] {
+  const heading = random.between(0, TURN);
+  let tip = start;
+  return Array.from({ length: 7 }, () => {
+    const angle = heading + random.spread(1);
+    tip = moved(tip, Math.cos(angle) * stride, Math.sin(angle) * stride * 0.55);
+    return tip;
+  });
+}
+
+/** Breaks each stretch of a line in two, at a point pushed aside by a share of its length. */
+export function jagged(random: Random, points: Line, roughness: number): Point[] {
+  const broken = segments(points).flatMap(([from, to]) => {
+    const reach = distance(from, to) * roughness;
+    const middle = towards(from, to, random.between(0.35, 0.65));
+    return [from, moved(middle, random.spread(reach), random.spread(reach))];
+  });
+  return [...broken, ...points.slice(-1)];
 }

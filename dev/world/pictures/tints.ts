@@ -1,5 +1,5 @@
 /** A picture's gradient, from its lit corner to its shaded one. Each reads on white and on black. */
-export const TINTS = {
+export const TINTS: Record<string, [light: string, middle: string, dark: string]> = {
   steel: ['#D5E0EA', '#8C9FB4', '#566A84'],
   iron: ['#B4B7BD', '#7C808A', '#535763'],
   silver: ['#F1F4FA', '#B2BCD3', '#7783A6'],
@@ -21,4 +21,4 @@ export const TINTS = {
   bone: ['#FBF0D5', '#D8C193', '#A08659'],
   bread: ['#FBD994', '#DFA050', '#AC652B'],
   stone: ['#CFC9BC', '#989184', '#68635C'],
-} as const;
+};

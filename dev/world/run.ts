@@ -1,0 +1,3 @@
+import { buildSampleWorld } from './build';
+
+void buildSampleWorld().then((site) => console.log(`The sample world is in ${site}`));
