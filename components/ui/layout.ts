@@ -20,7 +20,9 @@ export function useTabBarCover(): number {
 }
 
 export function useKeyboardHeight(): number {
-  const [height, setHeight] = useState(() => Keyboard.metrics()?.height ?? 0);
+  const [height, setHeight] = useState(
+    () => (Keyboard.isVisible() && Keyboard.metrics()?.height) || 0,
+  );
   useEffect(() => {
     // Only iOS says so beforehand.
     const when = Platform.OS === 'ios' ? 'Will' : 'Did';
