@@ -7,6 +7,7 @@ export type Trouble = 'notLoaded' | 'notSaved' | 'storageFull' | 'newerFormat';
 
 interface Health {
   trouble?: Trouble;
+  troubleDismissed?: boolean;
   /** Some stored records were damaged, and the player has yet to dismiss the news. */
   damaged: boolean;
 }
@@ -19,18 +20,22 @@ const health = createSlice({
   reducers: {
     troubleChanged(state, { payload }: PayloadAction<Trouble | undefined>) {
       state.trouble = payload;
+      state.troubleDismissed = undefined;
+    },
+    dismissTrouble(state) {
+      state.troubleDismissed = true;
     },
     damageFound(state) {
       state.damaged = true;
     },
-    damageDismissed(state) {
+    dismissDamage(state) {
       state.damaged = false;
     },
   },
 });
 
 export const healthReducer = health.reducer;
-export const { troubleChanged, damageFound, damageDismissed } = health.actions;
+export const { troubleChanged, dismissTrouble, damageFound, dismissDamage } = health.actions;
 
 export const selectHealth = (state: RootState) => state.health;
 

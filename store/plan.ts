@@ -5,8 +5,10 @@ import sumBy from 'lodash/sumBy';
 import { groupBy } from '@/lib/collections';
 
 import { edit, type Undo } from './edit';
-import { selectValue, tableSelector } from './select';
+import type { Value } from './schema';
+import { selectTable, selectValue, tableSelector } from './select';
 import type { Thunk } from './store';
+import { entriesOf, type Table } from './table';
 
 /** A whole amount to keep, or null for none. */
 const kept = (amount: number) => clamp(Math.floor(amount), 0, Number.MAX_SAFE_INTEGER) || null;
@@ -38,13 +40,14 @@ export const selectChosenRecipes = tableSelector(
 export const setPlanQuantity = (entryId: string, amount: number) =>
   edit((editor, state) => {
     const quantity = kept(amount);
-    const order = selectValue(state, 'planItems', entryId)?.order ?? selectNextOrder(state);
+    const order =
+      selectValue(state, 'planItems', entryId)?.order ?? nextOrder(selectTable(state, 'planItems'));
     editor.set('planItems', entryId, quantity === null ? null : { quantity, order });
   });
 
-const selectNextOrder = tableSelector('planItems', (items) =>
-  items.reduce((next, [, { order }]) => Math.max(next, order + 1), 0),
-);
+/** The place after the last of these plan items. */
+export const nextOrder = (items: Table<Value<'planItems'>>) =>
+  entriesOf(items).reduce((next, [, { order }]) => Math.max(next, order + 1), 0);
 
 export const addToPlan =
   (entryId: string, amount: number): Thunk<Undo> =>

@@ -8,7 +8,7 @@ import { splitTickId } from './objectives';
 import type { TableName } from './schema';
 import { selectTable } from './select';
 import type { RootState } from './store';
-import { difference, EMPTY, type Table, valueIn } from './table';
+import { type Bucket, difference, EMPTY, idOf, type Table, valueIn } from './table';
 
 /** Counts a table's ids by group. After the first call it looks only at what has changed. */
 function createTally<Group>(name: TableName, groupOf: (id: string) => Group) {
@@ -72,3 +72,30 @@ export const counterFor = weakMapMemoize((markers: readonly Marker[]) => {
     },
   };
 });
+
+interface Find {
+  marker: Marker;
+  foundAt: number;
+}
+
+const LATEST_FINDS = 5;
+const latestOf = (finds: Find[]) =>
+  finds.sort((a, b) => b.foundAt - a.foundAt).slice(0, LATEST_FINDS);
+
+const latestInBucket = weakMapMemoize(
+  (catalog: Catalog, bucket: Bucket<number>, categoryId: string) =>
+    latestOf(
+      Object.entries(bucket).flatMap(([key, foundAt]) => {
+        const marker = catalog.marker(idOf(key));
+        return marker?.collectible && marker.categoryId === categoryId ? { marker, foundAt } : [];
+      }),
+    ),
+);
+
+const latestInTable = weakMapMemoize((catalog: Catalog, table: Table<number>, categoryId: string) =>
+  latestOf(Object.values(table).flatMap((bucket) => latestInBucket(catalog, bucket, categoryId))),
+);
+
+/** The last few markers found in one category, newest first. */
+export const selectLatestFinds = (state: RootState, catalog: Catalog, categoryId: string) =>
+  latestInTable(catalog, selectTable(state, 'found'), categoryId);

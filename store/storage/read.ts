@@ -62,10 +62,9 @@ export async function readAllRows(known: readonly Address[]) {
   return read;
 }
 
-/** The text of every damaged row that was ever set aside, by where and when it was found. */
-export async function readSetAside(): Promise<Record<string, string | null>> {
-  const keys = await AsyncStorage.getAllKeys().catch(() => []);
-  return Object.fromEntries(
-    await readTexts(keys.filter((key) => key.startsWith(UNREADABLE_PREFIX))),
-  );
+/** The text of any damaged rows that were set aside, by where and when each was found. */
+export async function readSetAside() {
+  const all = await AsyncStorage.getAllKeys().catch(() => []);
+  const keys = all.filter((key) => key.startsWith(UNREADABLE_PREFIX));
+  return keys.length > 0 ? Object.fromEntries(await readTexts(keys)) : undefined;
 }
