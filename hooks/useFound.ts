@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import type { ColouredCategory } from '@/lib/catalog';
 import type { FoundMarks } from '@/lib/foundMarks';
 import type { Marker } from '@/lib/schema';
 import { selectFoundAt, watchFoundMarks } from '@/store/found';
@@ -39,4 +40,14 @@ export function useCategoryFoundCount(categoryId: string): FoundCount {
     (state) => selectFoundByCategory(state, catalog).get(categoryId) ?? 0,
   );
   return { found, total: counterFor(catalog.markersIn(categoryId)).total };
+}
+
+/** Every category that has something to find, with its count. */
+export function useCategoryFoundCounts(): (FoundCount & { category: ColouredCategory })[] {
+  const catalog = useCatalog();
+  const counts = useAppSelector((state) => selectFoundByCategory(state, catalog));
+  return catalog.markerCategories().flatMap((category) => {
+    const { total } = counterFor(catalog.markersIn(category.id));
+    return total > 0 ? { category, total, found: counts.get(category.id) ?? 0 } : [];
+  });
 }

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { Portal } from 'react-native-paper';
 
+import { RecordsNotices } from '@/components/saved/RecordsNotices';
 import { useTheme } from '@/components/ui';
 
 import { linking, stateShowing } from './linking';
@@ -20,6 +21,7 @@ export function Navigation({ ignoreLink }: { ignoreLink: boolean }) {
       <Portal.Host>
         <Tabs />
       </Portal.Host>
+      <RecordsNotices />
     </NavigationContainer>
   );
 }

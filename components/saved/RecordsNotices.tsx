@@ -1,32 +1,35 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Appear, Button, Card, Icon, layout, Text } from '@/components/ui';
 import { space } from '@/constants/metrics';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { damageDismissed, flushRecords, selectHealth, type Trouble } from '@/store/health';
+import {
+  dismissDamage,
+  dismissTrouble,
+  flushRecords,
+  selectHealth,
+  type Trouble,
+} from '@/store/health';
 
 import { NOTICES } from './notices';
 
 /** Lies over every screen, and says when records could not be read or saved. */
 export function RecordsNotices() {
   const dispatch = useAppDispatch();
-  const { trouble, damaged } = useAppSelector(selectHealth);
-  // It covers the back button, so it can be put away. Saved shows a trouble for as long as it lasts.
-  const [dismissed, setDismissed] = useState<Trouble>();
-  if (dismissed && dismissed !== trouble) setDismissed(undefined);
-
-  if (trouble && !dismissed) {
+  const { trouble, troubleDismissed, damaged } = useAppSelector(selectHealth);
+  // It covers the back button, so it can be put away. The trouble then stays on show in Saved.
+  if (trouble && !troubleDismissed) {
     return (
       <Notice
         {...NOTICES[trouble]}
         onRetry={() => void dispatch(flushRecords())}
-        onDismiss={() => setDismissed(trouble)}
+        onDismiss={() => dispatch(dismissTrouble())}
       />
     );
   }
-  return damaged && <Notice {...NOTICES.damaged} onDismiss={() => dispatch(damageDismissed())} />;
+  return damaged && <Notice {...NOTICES.damaged} onDismiss={() => dispatch(dismissDamage())} />;
 }
 
 type NoticeProps = (typeof NOTICES)[Trouble] & { onRetry?: () => void; onDismiss: () => void };

@@ -1,0 +1,35 @@
+import { QuestRow } from '@/components/quests/QuestRow';
+import { Row, useTheme, Well } from '@/components/ui';
+import { useOpen } from '@/hooks/useOpen';
+import { useQuestsInProgress } from '@/hooks/useQuests';
+import type { Quest } from '@/lib/schema';
+
+import { RowGroup, Section } from './Section';
+import { SeeAll } from './SeeAll';
+
+const TITLE = 'Quests in progress';
+const SHOWN = 4;
+
+const rowFor = (quest: Quest) => <QuestRow key={quest.id} quest={quest} />;
+
+export function QuestsInProgress() {
+  const { colours } = useTheme();
+  const open = useOpen();
+  const quests = useQuestsInProgress();
+  return (
+    <Section title={TITLE}>
+      <RowGroup>
+        {quests.length === 0 && (
+          <Row
+            leading={<Well glyph="flag-variant" colour={colours.done} />}
+            title="No quests in progress"
+            detail="Tick a first step to begin one."
+            onPress={() => open({ name: 'Quests' })}
+          />
+        )}
+        {quests.slice(0, SHOWN).map(rowFor)}
+        <SeeAll title={TITLE} noun="quests" items={quests} shown={SHOWN} renderItem={rowFor} />
+      </RowGroup>
+    </Section>
+  );
+}

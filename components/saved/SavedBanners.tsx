@@ -1,0 +1,27 @@
+import { Banner } from '@/components/ui';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectHealth } from '@/store/health';
+import { selectGoneCount } from '@/store/tally';
+
+import { NOTICES } from './notices';
+
+/** What is amiss with the records, for as long as it lasts. */
+export function SavedBanners() {
+  const catalog = useCatalog();
+  const { trouble, troubleDismissed } = useAppSelector(selectHealth);
+  const gone = useAppSelector((state) => selectGoneCount(state, catalog));
+  return (
+    <>
+      {trouble && troubleDismissed && <Banner icon="warning" tone="danger" {...NOTICES[trouble]} />}
+      {gone > 0 && (
+        <Banner
+          icon="archive"
+          tone="warning"
+          message={`${gone} saved items no longer in the game data.`}
+          detail="They are kept, and return if an update brings them back."
+        />
+      )}
+    </>
+  );
+}
