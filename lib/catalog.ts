@@ -60,6 +60,7 @@ export function createCatalog(content: Content, manifest: Manifest) {
   const recipes = once(() => content.recipes.filter(({ ingredients }) => ingredients.length > 0));
 
   const marker = lookup(() => indexBy(markers, ({ id }) => id));
+  const markersByName = once(() => groupBy(markers, ({ name }) => name));
   const markersWithIds = (ids: readonly string[]) =>
     [...new Set(ids)].flatMap((id) => marker(id) ?? []);
   const entry = lookup(() => indexBy(entries, ({ id }) => id));
@@ -84,7 +85,8 @@ export function createCatalog(content: Content, manifest: Manifest) {
     markerCategories: markerCategories.all,
     markerCategory: markerCategories.one,
     markersIn: markerCategories.members,
-    markersNamed: listing(() => groupBy(markers, ({ name }) => name)),
+    markersByName,
+    markersNamed: listing(markersByName),
 
     entries,
     entry,

@@ -1,5 +1,7 @@
 import once from 'lodash/once';
 
+import type { Point } from './geometry';
+
 // Making a formatter is slow on Hermes, so there is one, made on first use.
 const grouping = once(() => new Intl.NumberFormat('en-GB'));
 
@@ -11,6 +13,11 @@ export function formatCount(count: number): string {
 /** "1 marker", "1,200 markers". */
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${formatCount(count)} ${count === 1 ? one : many}`;
+}
+
+/** "4,812 · 5,530". */
+export function formatPoint({ x, y }: Point): string {
+  return [x, y].map((pixels) => formatCount(Math.round(pixels))).join(' · ');
 }
 
 const days = once(() => new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium' }));

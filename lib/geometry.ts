@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+
 export interface Point {
   x: number;
   y: number;
@@ -18,6 +20,11 @@ export interface TileAddress {
 
 /** The side of a tile in points of its own level. */
 export const TILE_SIZE = 256;
+
+/** The point itself, or the nearest one on the map. */
+export function clampToMap({ x, y }: Point, map: MapExtent): Point {
+  return { x: clamp(x, 0, map.width), y: clamp(y, 0, map.height) };
+}
 
 /** How many tiles a level has. Those at the right and bottom edges are padded. */
 export function tileGrid(map: MapExtent, z: number) {

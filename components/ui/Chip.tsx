@@ -11,6 +11,8 @@ import { Text } from './Text';
 
 interface Props {
   label: string;
+  /** A figure after the label, which a long label never pushes out. */
+  count?: string;
   onPress: () => void;
   /** Makes the chip a checkbox, or with `role` a radio button. */
   checked?: boolean;
@@ -31,6 +33,7 @@ interface Props {
 // Paper's own Chip cannot say "checked" to a screen reader, so this is built on its ripple.
 export function Chip({
   label,
+  count,
   checked,
   role,
   filled,
@@ -67,6 +70,11 @@ export function Chip({
           >
             {label}
           </Text>
+          {count !== undefined && (
+            <Text variant="figure" tone={accented ? tone : 'muted'}>
+              {count}
+            </Text>
+          )}
           {trailingIcon && <Icon name={trailingIcon} size="sm" tone={tone} />}
         </>
       </TouchableRipple>

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.xs + space.hair,
   },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

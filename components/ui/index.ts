@@ -34,5 +34,6 @@ export { Tick } from './Tick';
 export { ToastProvider, useToast } from './Toast';
 export { Track } from './Track';
 export { useBackButton } from './useBackButton';
+export { useLastDefined } from './useLastDefined';
 export { useMotion } from './useMotion';
 export { Well } from './Well';

@@ -39,6 +39,8 @@ export function useKeyboardHeight(): number {
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  /** Takes its content's size, and a share of what is left. */
+  grow: { flexGrow: 1, flexShrink: 1 },
   /** Keeps to a readable width in a wide window. */
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

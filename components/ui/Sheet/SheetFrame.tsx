@@ -12,6 +12,8 @@ import { Scrim, SheetGround, SheetHeader, sheetStyles, type SheetHeading } from 
 export interface SheetProps extends SheetHeading {
   open: boolean;
   children: ReactNode;
+  /** A change starts the content afresh, at its top, while the sheet stays up. */
+  contentKey?: string;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
   /** False leaves what lies behind usable. */
@@ -25,11 +27,13 @@ export interface SheetProps extends SheetHeading {
   onHeight?: (height: number) => void;
 }
 
+const DRAG_SLOP: [number, number] = [-space.sm, space.sm];
 const GLIDE = { duration: duration.normal, easing: Easing.out(Easing.cubic) };
 
 export function SheetFrame({
   open,
   children,
+  contentKey,
   footer,
   modal = true,
   scrolls = true,
@@ -75,6 +79,9 @@ export function SheetFrame({
         animatedIndex={rise}
         animationConfigs={GLIDE}
         topInset={top}
+        // Sideways drags belong to the sliders and chip rows inside.
+        activeOffsetY={DRAG_SLOP}
+        failOffsetX={DRAG_SLOP}
         enablePanDownToClose={draggable}
         onClose={() => open && heading.onClose()}
         keyboardBlurBehavior="restore"
@@ -101,6 +108,7 @@ export function SheetFrame({
           <SheetHeader {...heading} />
           {scrolls ? (
             <BottomSheetScrollView
+              key={contentKey}
               keyboardShouldPersistTaps="handled"
               style={sheetStyles.scroller}
               contentContainerStyle={styles.content}

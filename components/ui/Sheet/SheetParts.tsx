@@ -18,10 +18,12 @@ export interface SheetHeading {
   detail?: string;
   /** Usually a `Well`. */
   leading?: ReactNode;
+  /** A round button beside Close. */
+  action?: ReactNode;
   onClose: () => void;
 }
 
-export function SheetHeader({ title, eyebrow, detail, leading, onClose }: SheetHeading) {
+export function SheetHeader({ title, eyebrow, detail, leading, action, onClose }: SheetHeading) {
   const { colours } = useTheme();
   return (
     <>
@@ -43,7 +45,10 @@ export function SheetHeader({ title, eyebrow, detail, leading, onClose }: SheetH
             </Text>
           )}
         </View>
-        <RoundButton kind="raised" icon="close" label="Close" onPress={onClose} />
+        <View style={styles.buttons}>
+          {action}
+          <RoundButton kind="raised" icon="close" label="Close" onPress={onClose} />
+        </View>
       </View>
     </>
   );
@@ -107,6 +112,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     paddingVertical: space.md,
   },
+  buttons: { flexDirection: 'row', marginLeft: -space.sm },
   ground: { borderTopLeftRadius: corner.sheet, borderTopRightRadius: corner.sheet },
   list: { paddingHorizontal: space.xl, paddingBottom: space.sm },
 });
