@@ -23,8 +23,14 @@ export interface Problem extends Place {
 /** Reading goes on after a problem, so that one run finds them all. */
 export type Report = (severity: Severity, place: Place, message: string) => void;
 
-/** A stop that the user can mend. The command prints its message, with no stack. */
+/** A stop that the user can mend. */
 export class Refusal extends Error {}
+
+/** A full disk or a read-only folder is the user's to mend too. Only a fault of ours has a stack. */
+export function messageFor(error: unknown) {
+  if (!(error instanceof Error)) return String(error);
+  return error instanceof Refusal || 'syscall' in error ? error.message : String(error.stack);
+}
 
 export const isError = ({ severity }: Problem) => severity === 'error';
 

@@ -1,15 +1,22 @@
+import { statSync } from 'node:fs';
 import { join } from 'node:path';
 
-import isMatch from 'lodash/isMatch';
+import sumBy from 'lodash/sumBy';
 
 import type { Content, Manifest } from '@/lib/schema';
 
 import { check, type CheckedSource, type SourceOptions } from './check';
-import { sha256, shortHash, writeWhole } from './files';
-import { describeProblems, isError, quote, Refusal, type Problem } from './problems';
+import { isWithin, writeWhole } from './files';
+import { saveLock } from './ids/lock';
+import { tilePath } from './map/tileSet';
+import { describeProblems, isError, Refusal, type Problem } from './problems';
 import { compare, dropsIds, type TableChanges } from './site/changes';
-import { MANIFEST_FILE, previousContent, previousManifest } from './site/previous';
+import { MANIFEST_FILE, succeeding } from './site/manifest';
+import { picturePath, writePictures } from './site/pictures';
+import { previousContent, previousManifest } from './site/previous';
 import { writeTiles, type TileTally } from './site/tiles';
+import { PICTURES_FOLDER, rootOf } from './source/layout';
+import { SOURCE_TABLES } from './tables/columns';
 import { describeRemoved } from './terminal/summary';
 
 export type OnProgress = (stage: 'Tiles' | 'Pictures', done: number, total: number) => void;
@@ -24,59 +31,72 @@ export interface Release {
   manifest: Manifest;
   previous?: Manifest;
   content: Content;
+  /** Only warnings. */
   problems: Problem[];
   changes: TableChanges[];
   tiles: TileTally;
+  hasNewLock: boolean;
 }
 
-/** SOURCE_DATE_EPOCH is the usual way to ask a build for the same bytes every time. */
-function now() {
-  const seconds = Number.parseInt(process.env.SOURCE_DATE_EPOCH ?? '', 10);
-  return (Number.isNaN(seconds) ? new Date() : new Date(seconds * 1000)).toISOString();
+/** The next run would take the site's files for the source's. */
+function refuseOverlap(root: string, out: string) {
+  const part = [PICTURES_FOLDER, ...SOURCE_TABLES].find((name) => isWithin(join(root, name), out));
+  if (part) throw new Refusal(`${out} is among the source's ${part}. Publish to another folder.`);
 }
 
-async function manifestFor(source: CheckedSource, previous?: Manifest): Promise<Manifest> {
-  const { bundle, map } = source;
-  const files = {
-    bundleUrl: `content-${shortHash(bundle)}.zip`,
-    sha256: sha256(bundle),
-    tileVersion: `tiles-${await map.fingerprint()}`,
-    mapWidth: map.extent.width,
-    mapHeight: map.extent.height,
-    maxZoom: map.extent.maxZoom,
-  };
-  const version = source.version ?? shortHash(JSON.stringify(files)).slice(0, 10);
-  if (previous?.version !== version) return { version, publishedAt: now(), ...files };
-  if (isMatch(previous, files)) return previous;
-  throw new Refusal(
-    `Version ${quote(version)} is already published with other content, so no app would fetch ` +
-      'this release. Change "version" in the settings, or remove it to have one made.',
-  );
+function refuseDrops(changes: TableChanges[]) {
+  const dropped = changes.filter(dropsIds).map(describeRemoved);
+  if (dropped.length === 0) return;
+  const advice =
+    'Nothing was published, since dropping an id hides the progress that players have on it.\n' +
+    'If a row was only renamed or moved, put its old id in its id column. If it is really gone, ' +
+    'publish with --drop-ids.';
+  throw new Refusal([...dropped, advice].join('\n'));
 }
 
+/** What "Download for offline" will fetch. */
+function offlineBytes({ map, pictures, manifest }: CheckedSource, out: string) {
+  const tiles = map.addresses().map((address) => join(manifest.tileVersion, tilePath(address)));
+  return sumBy([...tiles, ...pictures.map(picturePath)], (path) => statSync(join(out, path)).size);
+}
+
+/**
+ * Adds a release to the site in `out`. Each file is named by its content and none is removed, so
+ * the previous release stays whole until the last step replaces the manifest.
+ */
 export async function publish(
-  sourcePath: string,
+  source: string,
   out: string,
-  { dropIds, onProgress, ...options }: PublishOptions = {},
+  { dropIds, onProgress = () => {}, ...options }: PublishOptions = {},
 ): Promise<Release> {
+  refuseOverlap(rootOf(source), out);
   const previous = await previousManifest(out);
-  const source = await check(sourcePath, options);
-  const { content, problems } = source;
-  if (problems.some(isError)) throw new Refusal(describeProblems(problems));
-
-  const before = previous && (await previousContent(out, previous));
-  const changes = compare(before, content);
-  if (!dropIds && changes.some(dropsIds)) {
-    throw new Refusal(changes.filter(dropsIds).map(describeRemoved).join('\n'));
+  const checked = await check(source, options);
+  const { content, problems } = checked;
+  if (problems.some(isError)) {
+    throw new Refusal(`${describeProblems(problems)} Nothing was published.`);
   }
-  const manifest = await manifestFor(source, previous);
+
+  const before = await previousContent(out, previous).catch((refusal) => {
+    if (dropIds) return undefined;
+    throw refusal;
+  });
+  const changes = compare(before, content);
+  if (!dropIds) refuseDrops(changes);
+  const manifest = succeeding(previous, checked.manifest);
+
   const tiles = await writeTiles(
-    source.map,
+    checked.map,
     join(out, manifest.tileVersion),
     previous && join(out, previous.tileVersion),
-    (done, total) => onProgress?.('Tiles', done, total),
+    (done, total) => onProgress('Tiles', done, total),
   );
-  await writeWhole(join(out, manifest.bundleUrl), source.bundle);
+  await writePictures(checked.pictures, out, (done, total) => onProgress('Pictures', done, total));
+  await writeWhole(join(out, manifest.bundleUrl), checked.bundle);
+  // No id may reach a player before it is in the lock.
+  const hasNewLock = !options.isDraft && (await saveLock(rootOf(source), checked.lock));
+  manifest.offlineBytes = offlineBytes(checked, out);
   await writeWhole(join(out, MANIFEST_FILE), `${JSON.stringify(manifest, null, 2)}\n`);
-  return { manifest, previous, content, problems, changes, tiles };
+
+  return { manifest, previous, content, problems, changes, tiles, hasNewLock };
 }

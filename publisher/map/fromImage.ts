@@ -1,3 +1,5 @@
+import { basename } from 'node:path';
+
 import range from 'lodash/range';
 import sharp from 'sharp';
 
@@ -20,10 +22,13 @@ import {
 /** How many pixels are decoded at a time. A larger image is read in bands. */
 const BAND_PIXELS = 8192 * 8192;
 
+// sharp would otherwise remember a file by its path, and go on drawing the old one in a preview.
+sharp.cache(false);
+
 const open = (path: string) => sharp(path, { limitInputPixels: false, autoOrient: true });
 
 const unreadable = (path: string) => (error: unknown) => {
-  throw new Refusal(`The map ${path} cannot be read as an image (${reasonOf(error)}).`);
+  throw new Refusal(`The map ${basename(path)} cannot be read as an image (${reasonOf(error)}).`);
 };
 
 /** The tiles of a raster that starts `top` pixels down its level. */

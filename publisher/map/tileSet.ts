@@ -3,10 +3,16 @@ import range from 'lodash/range';
 import { TILE_SIZE, tileGrid, type MapExtent, type TileAddress } from '@/lib/geometry';
 
 import { shortHash } from '../files';
+import { Refusal } from '../problems';
+
+/** Drawings with one fingerprint give the same bytes, so only one of them need be drawn. */
+export interface Drawing {
+  fingerprint: string;
+  draw(): Promise<Uint8Array>;
+}
 
 export interface Tile extends TileAddress {
-  /** Tiles with one fingerprint have the same bytes, so only one of them need be drawn. */
-  prepare(): { fingerprint: string; draw(): Promise<Uint8Array> };
+  prepare(): Drawing;
 }
 
 /** A map, whatever it is made from. Nothing is decoded until its tiles are asked for. */
@@ -34,6 +40,9 @@ export const tilePath = ({ z, x, y }: TileAddress) => `${z}/${x}/${y}`;
 
 /** By default the map has just enough levels for zoom 0 to be one tile. */
 export function extentOf(width: number, height: number, maxZoom?: number): MapExtent {
+  if (Math.max(width, height) > LONGEST_SIDE) {
+    throw new Refusal(`The map is ${width}x${height}, and a side may be ${LONGEST_SIDE} at most.`);
+  }
   const levels = Math.ceil(Math.log2(Math.max(width, height, TILE_SIZE) / TILE_SIZE));
   return { width, height, maxZoom: maxZoom ?? levels };
 }

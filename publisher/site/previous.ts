@@ -2,12 +2,11 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { manifestSchema, type Content, type Manifest } from '@/lib/schema';
+import { manifestSchema, type Manifest } from '@/lib/schema';
 
 import { reasonOf, Refusal } from '../problems';
 import { unpackBundle } from './bundle';
-
-export const MANIFEST_FILE = 'manifest.json';
+import { MANIFEST_FILE } from './manifest';
 
 /** Web apps have a manifest.json too, and one of those must never be replaced. */
 export async function previousManifest(out: string): Promise<Manifest | undefined> {
@@ -21,7 +20,9 @@ export async function previousManifest(out: string): Promise<Manifest | undefine
   }
 }
 
-export async function previousContent(out: string, { bundleUrl }: Manifest): Promise<Content> {
+export async function previousContent(out: string, manifest?: Manifest) {
+  if (!manifest) return undefined;
+  const { bundleUrl } = manifest;
   try {
     return unpackBundle(await readFile(join(out, bundleUrl)));
   } catch (error) {

@@ -1,7 +1,8 @@
 import { countOf, formatCount } from '@/lib/format';
 import type { Content, TableName } from '@/lib/schema';
 
-import { quote, someOf } from '../problems';
+import { LOCK_FILE } from '../ids/lock';
+import { describeProblems, quote, someOf } from '../problems';
 import type { Release } from '../publish';
 import { TABLE_NAMES, type Mention, type TableChanges } from '../site/changes';
 
@@ -43,12 +44,15 @@ function describeChanges(changes: TableChanges): string[] {
   ].flat();
 }
 
-export function describeRelease({ manifest, previous, content, changes, tiles }: Release) {
+export function describeRelease(release: Release) {
+  const { manifest, previous, content, problems, changes, tiles, hasNewLock } = release;
   const { version, mapWidth, mapHeight, maxZoom } = manifest;
   return [
+    ...(problems.length > 0 ? [describeProblems(problems)] : []),
     ...(previous ? changes.flatMap(describeChanges) : [`Added ${describeContent(content)}`]),
     `Map: ${mapWidth}x${mapHeight}, zoom 0-${maxZoom}, ${countOf(tiles.total, 'tile')} ` +
       `(${formatCount(tiles.drawn)} new, ${formatCount(tiles.total - tiles.drawn)} reused).`,
+    ...(hasNewLock ? [`Updated ${LOCK_FILE}: commit it with the source.`] : []),
     previous?.version === version
       ? `Nothing has changed since version ${version}.`
       : `Published version ${version}.`,

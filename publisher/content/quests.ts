@@ -1,0 +1,57 @@
+import { indexBy } from '@/lib/collections';
+import type { Objective, Quest } from '@/lib/schema';
+
+import type { Identified, Identify } from '../ids/identify';
+import type { SourceRow } from '../tables/row';
+import { iconOf } from './icons';
+import { markdownOf } from './markdown';
+import type { Targets } from './targets';
+
+function warnOfCircles(rows: Identified[], quests: Quest[]) {
+  const byId = indexBy(quests, ({ id }) => id);
+  for (const { row, id } of rows) {
+    const earlier = new Set(byId.get(id)?.requires);
+    for (const other of earlier) byId.get(other)?.requires?.forEach((next) => earlier.add(next));
+    if (earlier.has(id)) row.warn('requires', 'These loop: they lead back to this quest.');
+  }
+}
+
+export function buildQuests(rows: Identified[], targets: Targets): Quest[] {
+  const quests = rows.map(({ row, id, name }, index): Quest => {
+    const requires = targets.quests.list(row, 'requires');
+    return {
+      id,
+      name,
+      description: row.text('description'),
+      sort: row.integer('sort') ?? index,
+      icon: iconOf(row),
+      group: row.optional('group'),
+      requires: requires.length > 0 ? requires : undefined,
+      details: markdownOf(row, 'details', targets),
+    };
+  });
+  warnOfCircles(rows, quests);
+  return quests;
+}
+
+export function buildObjectives(rows: SourceRow[], targets: Targets, identify: Identify) {
+  const read = rows.map((row) => ({
+    row,
+    name: row.required('text'),
+    within: targets.quests.required(row, 'quest'),
+  }));
+  const counts = new Map<string, number>();
+
+  return identify('objectives', read).map(({ row, id, name, within }): Objective => {
+    const count = (counts.get(within) ?? 0) + 1;
+    counts.set(within, count);
+    return {
+      id,
+      questId: within,
+      order: row.integer('order') ?? count,
+      text: name,
+      markerIds: targets.markers.list(row, 'markers'),
+      details: markdownOf(row, 'details', targets),
+    };
+  });
+}

@@ -1,0 +1,111 @@
+import memoize from 'lodash/memoize';
+
+import { shortHash } from '../files';
+import { transform } from '../map/transform';
+import { describePlace, quote } from '../problems';
+import type { SourceTable } from '../tables/columns';
+import type { SourceRow } from '../tables/row';
+import { pairByName, pairByText } from './byName';
+import { pairByPlace, placeOf } from './byPlace';
+import { findDrift } from './drift';
+import type { Frame, Lock, Locked, Traits } from './lock';
+import { createPairing } from './pairing';
+import { slug } from './slug';
+
+interface Unidentified extends Omit<Traits, 'details'> {
+  row: SourceRow;
+  /** The cells that tell it from its namesakes. */
+  details?(): unknown[];
+}
+
+export type Identified<More = unknown> = More & { row: SourceRow; id: string; name: string };
+
+export type Identify = <One extends Unidentified>(
+  table: SourceTable,
+  rows: One[],
+) => Identified<One>[];
+
+/** An objective's id need only be unique in its quest, and a category's in its kind. */
+const scoped = (table: SourceTable, id: string, within = '') =>
+  table === 'objectives' || table === 'categories' ? `${within}\n${id}` : id;
+
+/** The ids that rows bring themselves. Any that repeats is reported. */
+function claimIds(table: SourceTable, rows: Identified<{ within?: string }>[]) {
+  const claimed = new Map<string, SourceRow>();
+  for (const { row, id, within } of rows) {
+    if (!id) continue;
+    const first = claimed.get(scoped(table, id, within));
+    if (!first) claimed.set(scoped(table, id, within), row);
+    else row.error('id', `Duplicate id: ${quote(id)} is also in ${describePlace(first.place())}.`);
+  }
+  return claimed;
+}
+
+/** The same rows get the same ids, in whatever order they come. */
+function makeIds(table: SourceTable, rows: Traits[], taken: Set<string>) {
+  const stemOf = memoize((name: string) => slug(name) || shortHash(name).slice(0, 6));
+  const tries = new Map<string, number>();
+  const sorted = rows
+    .map((row) => ({ row, key: JSON.stringify(row) }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
+
+  return sorted.map(({ row, key }) => {
+    const stem = stemOf(row.name) + (table === 'markers' ? `-${shortHash(key).slice(0, 5)}` : '');
+    let [id, count] = [stem, tries.get(stem) ?? 1];
+    while (taken.has(id)) id = `${stem}-${++count}`;
+    if (count > 1) tries.set(stem, count);
+    taken.add(id);
+    return [row, id] as const;
+  });
+}
+
+/** Gives rows their ids, and gathers the lock that will give them the same ones next time. */
+export function createIdentifier(stored: Lock, frame: Frame) {
+  const lock: Lock = { frame, ids: { ...stored.ids } };
+  const hashOf = memoize((text: string) => shortHash(text).slice(0, 8));
+
+  function traitsOf({ name, within, details, at }: Unidentified): Traits {
+    const cells = details?.().join('\n').trim();
+    return { name, within, details: cells ? hashOf(cells) : undefined, at };
+  }
+
+  function recordsOf(table: SourceTable, rows: Traits[]): Locked[] {
+    const records = stored.ids[table] ?? [];
+    if (table !== 'markers' || !stored.frame) return records;
+    const drift = findDrift(rows, records, stored.frame, frame);
+    return records.map((record) => ({ ...record, at: transform(drift, placeOf(record)) }));
+  }
+
+  function recognise(table: SourceTable, rows: Traits[], records: Locked[]) {
+    const pairing = createPairing(rows, records);
+    if (table === 'markers') pairByPlace(pairing, frame);
+    else if (table === 'objectives') pairByText(pairing);
+    else pairByName(pairing);
+    return Array.from(pairing.pairs, ([row, { id }]) => [row, id] as const);
+  }
+
+  const identify: Identify = (table, unidentified) => {
+    const rows = unidentified.map((one) => ({ ...one, id: one.row.text('id') }));
+    const claimed = claimIds(table, rows);
+    const lacking = new Map(rows.filter(({ id }) => !id).map((row) => [traitsOf(row), row]));
+    const traits = [...lacking.keys()];
+    const records = recordsOf(table, traits).filter(
+      ({ id, within }) => !claimed.has(scoped(table, id, within)),
+    );
+
+    const ids = new Map(recognise(table, traits, records));
+    const kept = new Set(ids.values());
+    const fresh = traits.filter((one) => !ids.has(one));
+    const taken = new Set(fresh.length > 0 ? [...rows, ...records].map(({ id }) => id) : []);
+    for (const [one, id] of makeIds(table, fresh, taken)) ids.set(one, id);
+    for (const [one, row] of lacking) row.id = ids.get(one) ?? '';
+
+    lock.ids[table] = [
+      ...Array.from(ids, ([one, id]) => ({ id, ...one })),
+      ...records.filter(({ id }) => !kept.has(id)).map((record) => ({ ...record, gone: true })),
+    ];
+    return rows;
+  };
+
+  return { identify, lock };
+}
