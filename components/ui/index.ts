@@ -10,6 +10,7 @@ export { EmptyState } from './EmptyState';
 export { Glyph, knownGlyph } from './Glyph';
 export { Icon, type IconName } from './Icon';
 export { layout, useFootGap, useIsNarrow, useKeyboardHeight, useTabBarCover } from './layout';
+export { NumberField } from './NumberField';
 export { Picture } from './Picture';
 export { PictureSourceContext, usePictureSource } from './pictureSource';
 export { RoundButton } from './RoundButton';
