@@ -1,6 +1,9 @@
 import { formatCount } from '../format';
 import type { Recipe } from '../schema';
 
+/** The most that the player can enter in the plan. */
+export const MOST_TYPED = 999_999;
+
 export const craftsFor = (need: number, { outputQty }: Recipe) => Math.ceil(need / outputQty);
 
 export function addTo<Key>(totals: Map<Key, number>, key: Key, amount: number) {

@@ -1,5 +1,6 @@
 import memoize from 'lodash/memoize';
 
+import { formatCount } from '../format';
 import type { Entry } from '../schema';
 
 const LEADING_NUMBER = /^\s*[~≈×x+]?\s*([-−]?)(\d*[.,]?\d+)\s*([a-z]*)/i;
@@ -17,9 +18,12 @@ const numberIn = memoize((text: string) => {
   return Number(digits.replace(',', '.')) * (minus ? -1 : 1) * secondsIn(unit);
 });
 
-/** A stat as the content gives it. Any text can name one, `constructor` included. */
-export const statOf = ({ stats }: Entry, name: string) =>
-  Object.hasOwn(stats, name) ? stats[name] : undefined;
+/** A stat as it is shown. Any text can name one, `constructor` included. */
+export function statText({ stats }: Entry, name: string): string | undefined {
+  const value = stats[name];
+  if (typeof value === 'number') return Number.isInteger(value) ? formatCount(value) : `${value}`;
+  return typeof value === 'string' ? value : undefined;
+}
 
 /** The number that a stat sorts as: "12-18" is 12, and "2 min" comes after "45 s". */
 export function statNumber({ stats }: Entry, name: string): number | undefined {

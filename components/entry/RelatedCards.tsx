@@ -1,0 +1,64 @@
+import type { ComponentProps } from 'react';
+
+import { Text } from '@/components/ui';
+import { useCatalog } from '@/hooks/useCatalog';
+import { leastTaken, madeAt, usesOf } from '@/lib/database/relations';
+import { formatCount } from '@/lib/format';
+import type { Entry } from '@/lib/schema';
+
+import { FirstFew } from './FirstFew';
+import { ReceiptRow } from './ReceiptRow';
+import { SectionCard } from './SectionCard';
+
+/** The other entries that this one yields, comes from and goes into. */
+export function RelatedCards({ entry }: { entry: Entry }) {
+  const catalog = useCatalog();
+  return (
+    <>
+      <ListCard
+        title="Drops"
+        items={entry.drops ?? []}
+        row={({ entryId, note }) => <ReceiptRow entryId={entryId} detail={note} />}
+      />
+      <ListCard
+        title="Dropped by"
+        items={catalog.droppedBy(entry.id)}
+        row={({ id, drops }) => (
+          <ReceiptRow
+            entryId={id}
+            detail={drops?.find(({ entryId }) => entryId === entry.id)?.note}
+          />
+        )}
+      />
+      <ListCard
+        title="Used in"
+        items={usesOf(catalog, entry.id)}
+        row={({ entry: product, recipes }) => (
+          <ReceiptRow
+            entryId={product.id}
+            detail={`Takes ${formatCount(leastTaken(recipes, entry.id))}`}
+          />
+        )}
+      />
+      <ListCard
+        title="Made here"
+        items={madeAt(catalog, entry)}
+        row={({ id }) => <ReceiptRow entryId={id} />}
+      />
+    </>
+  );
+}
+
+function ListCard<Item>(list: ComponentProps<typeof FirstFew<Item>>) {
+  if (list.items.length === 0) return null;
+  const count = (
+    <Text variant="figure" tone="muted">
+      {formatCount(list.items.length)}
+    </Text>
+  );
+  return (
+    <SectionCard title={list.title} aside={count}>
+      <FirstFew {...list} />
+    </SectionCard>
+  );
+}

@@ -1,0 +1,32 @@
+import { Button, Card, EmptyState, Row, ScreenScroll, Well } from '@/components/ui';
+import { useOpen } from '@/hooks/useOpen';
+
+const STEPS = [
+  ['playlist-plus', 'Pick what to make', 'Tap “Add to plan” on anything craftable.'],
+  ['bag-personal', 'Enter what you have', 'Raw or half-made, it all counts.'],
+  ['map-marker-path', 'Gather the rest', 'The map shows where to find it.'],
+] as const;
+
+export function EmptyPlan() {
+  const open = useOpen();
+  return (
+    <ScreenScroll>
+      <EmptyState
+        glyph="anvil"
+        title="What will you make next?"
+        detail="One list of all that you are missing, from a single axe to a whole armour set."
+      >
+        <Button
+          icon="search"
+          label="Browse the database"
+          onPress={() => open({ name: 'Database' })}
+        />
+      </EmptyState>
+      <Card>
+        {STEPS.map(([glyph, title, detail]) => (
+          <Row key={glyph} leading={<Well glyph={glyph} />} title={title} detail={detail} />
+        ))}
+      </Card>
+    </ScreenScroll>
+  );
+}

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { EntryWell } from '@/components/entry/EntryWell';
+import { layout, NumberField, RoundButton, Row, Text, useToast } from '@/components/ui';
+import { space } from '@/constants/metrics';
+import { useAppDispatch } from '@/hooks/useStore';
+import { MOST_TYPED } from '@/lib/crafting/amounts';
+import type { PlanLine } from '@/lib/crafting/plan';
+import { formatCount } from '@/lib/format';
+import { setPlanQuantity } from '@/store/plan';
+
+import { useFieldLook } from './HaveChip';
+import { LineCard } from './LineCard';
+
+interface Props extends PlanLine {
+  onPick: (entryId: string) => void;
+}
+
+export function GoalRow({ entryId, entry, name, needed, owned, onPick }: Props) {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const look = useFieldLook();
+  const setQuantity = (quantity: number) => dispatch(setPlanQuantity(entryId, quantity));
+  return (
+    <LineCard testID={`goal-${entryId}`}>
+      <View style={layout.row}>
+        <Row
+          leading={<EntryWell entry={entry} />}
+          title={name}
+          detail={owned > 0 && `You have ${formatCount(owned)}`}
+          chevron={false}
+          onPress={() => onPick(entryId)}
+          style={layout.fill}
+        />
+        <Text aria-hidden variant="strong" tone="muted">
+          ×
+        </Text>
+        <NumberField
+          key={entryId}
+          label={`${name} to make`}
+          value={needed}
+          min={1}
+          max={MOST_TYPED}
+          onChange={setQuantity}
+          style={look}
+        />
+        <RoundButton
+          kind="bare"
+          tone="muted"
+          icon="trash-outline"
+          label={`Remove ${name}`}
+          onPress={() => toast({ message: `Removed ${name}`, undo: setQuantity(0) })}
+          style={styles.remove}
+        />
+      </View>
+    </LineCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  remove: { marginLeft: -space.sm },
+});

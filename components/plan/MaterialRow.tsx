@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import { EntryWell } from '@/components/entry/EntryWell';
+import { layout, Row, Text } from '@/components/ui';
+import { useCatalog } from '@/hooks/useCatalog';
+import { formatAmount } from '@/lib/crafting/amounts';
+import type { PlanLine } from '@/lib/crafting/plan';
+import { hasSource } from '@/lib/database/relations';
+
+import { HaveChip } from './HaveChip';
+import { LineCard } from './LineCard';
+
+interface Props extends PlanLine {
+  onPick: (entryId: string) => void;
+}
+
+export function MaterialRow({ entryId, entry, name, needed, owned, short, onPick }: Props) {
+  const catalog = useCatalog();
+  const unmapped = short > 0 && !hasSource(catalog)(entryId);
+  return (
+    <LineCard testID={`plan-${entryId}`}>
+      <View style={layout.row}>
+        <Row
+          leading={<EntryWell entry={entry} />}
+          title={name}
+          chevron={false}
+          onPress={() => onPick(entryId)}
+          style={layout.fill}
+        >
+          <Text variant="caption" tone={short > 0 ? 'muted' : 'done'}>
+            <Text testID="amount" variant="figure" tone={short > 0 ? 'accent' : 'done'}>
+              {formatAmount(short)}
+            </Text>
+            {unmapped ? ' missing · not on the map' : ' missing'}
+          </Text>
+        </Row>
+        <HaveChip entryId={entryId} name={name} needed={needed} owned={owned} short={short} />
+      </View>
+    </LineCard>
+  );
+}

@@ -1,0 +1,62 @@
+import { useEffect, useState } from 'react';
+
+import {
+  entryIndex,
+  filterEntries,
+  isFiltering,
+  NO_FILTERS,
+  searchEntries,
+  sortEntries,
+  type Filters,
+  type Order,
+} from '@/lib/database/browse';
+import type { ScreenParams } from '@/lib/routes';
+import { parseQuery, type Query } from '@/lib/search';
+import { selectFavouriteIds } from '@/store/favourites';
+
+import { useCatalog } from './useCatalog';
+import { useAppSelector } from './useStore';
+
+/** After the tab has appeared, and before a thumb can reach the keyboard. */
+const INDEX_AFTER_MS = 300;
+
+/** What the player asks of the Database. A link with a query starts afresh from that. */
+export function useBrowse(link: ScreenParams['Database']) {
+  const catalog = useCatalog();
+  const [text, setText] = useState(link?.query ?? '');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [order, setOrder] = useState<Order>();
+  const startWith = (typed: string) => {
+    setText(typed);
+    setFilters(NO_FILTERS);
+    setOrder(undefined);
+  };
+
+  const [followed, setFollowed] = useState(link);
+  if (link !== followed) {
+    setFollowed(link);
+    if (link?.query) startWith(link.query);
+  }
+
+  useEffect(() => {
+    const timer = setTimeout(() => entryIndex(catalog), INDEX_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [catalog]);
+
+  const query = parseQuery(text);
+  const listing = query.state === 'ready' || isFiltering(filters);
+  const clear = () => startWith('');
+  return { text, setText, query, filters, setFilters, order, setOrder, listing, clear };
+}
+
+const NOBODY: ReadonlySet<string> = new Set();
+
+export function useResults(query: Query, filters: Filters, order: Order | undefined) {
+  const catalog = useCatalog();
+  const favouriteIds = useAppSelector((state) =>
+    filters.favouritesOnly ? selectFavouriteIds(state) : NOBODY,
+  );
+  const matches = searchEntries(catalog, query);
+  const kept = filterEntries(matches, filters, favouriteIds);
+  return { results: sortEntries(catalog, kept, order), matchCount: matches.length };
+}
