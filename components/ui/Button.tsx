@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { wash } from '@/constants/colour';
 import { BUTTON_HEIGHT, corner, iconSize, space, stroke, TOUCH_TARGET } from '@/constants/metrics';

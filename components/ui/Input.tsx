@@ -1,5 +1,5 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/metrics';
 import { face, lettering } from '@/constants/type';
@@ -9,7 +9,9 @@ import { useTheme } from './ThemeProvider';
 /** The bare text input under every field. In a sheet, it lifts the sheet above the keyboard. */
 export function Input({ style, ...rest }: TextInputProps) {
   const { colours, scheme } = useTheme();
-  const Field = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
+  // gorhom's input relies on parts of React Native that the web lacks, and throws there on blur.
+  const lifts = useBottomSheetInternal(true) && Platform.OS !== 'web';
+  const Field = lifts ? BottomSheetTextInput : TextInput;
   return (
     <Field
       placeholderTextColor={colours.muted}
