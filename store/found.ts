@@ -3,7 +3,7 @@ import type { FoundMarks } from '@/lib/foundMarks';
 import { edit, setMarks, toggleMark } from './edit';
 import { selectTable, selectValue } from './select';
 import type { AppStore, RootState } from './store';
-import { difference } from './table';
+import { difference, sizeOf } from './table';
 
 export const setFound = (markerIds: readonly string[], found: boolean) =>
   setMarks('found', markerIds, found);
@@ -14,6 +14,9 @@ export const resetFound = () => edit((editor) => editor.clear('found'));
 
 export const selectFoundAt = (state: RootState, markerId: string) =>
   selectValue(state, 'found', markerId);
+
+/** Gone ones included. */
+export const selectFoundTotal = (state: RootState) => sizeOf(selectTable(state, 'found'));
 
 export function watchFoundMarks(store: AppStore): FoundMarks {
   const current = () => selectTable(store.getState(), 'found');

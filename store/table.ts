@@ -37,8 +37,10 @@ export function entriesOf<Held>(table: Table<Held>): [id: string, value: Held][]
 
 export const idsOf = (table: Table) => entriesOf(table).map(([id]) => id);
 
+const bucketSize = weakMapMemoize((bucket: Bucket) => Object.keys(bucket).length);
+
 export const sizeOf = weakMapMemoize((table: Table) =>
-  Object.values(table).reduce((sum, bucket) => sum + Object.keys(bucket).length, 0),
+  Object.values(table).reduce((sum, bucket) => sum + bucketSize(bucket), 0),
 );
 
 /** A copy with the patch applied, or null if that leaves nothing. */
