@@ -29,7 +29,7 @@ const installed = queryOptions({
 });
 
 async function refresh(client: QueryClient, source: ContentSource, report: OnProgress) {
-  const before = client.getQueryData(installed.queryKey);
+  const before = await client.ensureQueryData(installed);
   const edition = await update(source, before?.manifest.version, report);
   const after = edition ? client.setQueryData(installed.queryKey, catalogOf(edition)) : before;
   // What cannot be freed now is freed after the next check.
@@ -48,9 +48,9 @@ export function useContentLoader(source: ContentSource) {
   const startedAt = useRef(0);
 
   const { data: catalog } = useQuery(installed);
+  // Under way before any screen is drawn, so that it also mends damage that crashes one.
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['content', 'update'],
-    enabled: catalog !== undefined,
     queryFn() {
       startedAt.current = Date.now();
       setProgress(undefined);

@@ -36,7 +36,7 @@ export const hasCode = (error: unknown, ...codes: ContentErrorCode[]) =>
 
 /** Android, iOS and browsers each name a full disk only in the error's text. */
 export const isDiskFull = (error: unknown) =>
-  /ENOSPC|(no|of|enough) space|quota/i.test(String(error));
+  /ENOSPC|(no|of|enough) space|is full|quota/i.test(String(error));
 
 /** For work in which whatever was not explained on the spot can only be the storage's fault. */
 export function asContentError(cause: unknown): ContentError {

@@ -15,13 +15,13 @@ const fresh = () => ({
   content: world as unknown,
   manifest,
   fault: process.env.EXPO_PUBLIC_STAND_IN_FAULT as Fault | undefined,
-  calls: { manifest: 0, bundle: 0 },
 });
 
 let state = fresh();
+const calls = { manifest: 0, bundle: 0 };
 
 async function answer(call: 'manifest' | 'bundle') {
-  state.calls[call] += 1;
+  calls[call] += 1;
   if (state.fault === 'fail') throw new ContentError('unreachable');
   if (state.fault === 'hang') {
     await new Promise((resolve) => setTimeout(resolve, TIMEOUT_MS).unref?.());
@@ -56,10 +56,9 @@ export const standIn = {
   setFault(fault?: Fault) {
     state.fault = fault;
   },
-  get calls() {
-    return state.calls;
-  },
+  calls,
   reset() {
     state = fresh();
+    Object.assign(calls, { manifest: 0, bundle: 0 });
   },
 };

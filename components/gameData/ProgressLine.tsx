@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { layout, Text, Track } from '@/components/ui';
-import { space } from '@/constants/metrics';
+import { iconSize, space } from '@/constants/metrics';
 
 interface Props {
   label: string;
+  /** A spinner stands in while it is empty. */
   figure: string;
   /** From 0 to 1. */
   done: number;
@@ -15,9 +17,13 @@ export function ProgressLine({ label, figure, done }: Props) {
     <View style={styles.line}>
       <View style={[layout.wrap, styles.words]}>
         <Text variant="control">{label}</Text>
-        <Text variant="figure" tone="muted" style={styles.figure}>
-          {figure}
-        </Text>
+        {figure ? (
+          <Text variant="figure" tone="muted" style={styles.figure}>
+            {figure}
+          </Text>
+        ) : (
+          <ActivityIndicator aria-hidden size={iconSize.xs} />
+        )}
       </View>
       <Track label={label} done={done} total={1} style={styles.track} />
     </View>
