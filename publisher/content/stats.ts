@@ -9,10 +9,12 @@ import type { SourceRow } from '../tables/row';
 type Stat = [label: string, value: string | number];
 
 const ORDINARY_NUMBER = /^-?(0|[1-9]\d*)(\.\d+)?$/;
+const SPREADSHEET_EXPONENT = /e[-+]\d\d$/i;
 
 /** A number only where nothing that was typed is lost by it: 007, +5 and 1.50 stay text. */
 function typedValue(row: SourceRow, field: string, text: string) {
-  const plain = row.plainNumber(field, text);
+  const plain = row.plainNumber(field, text)?.replace(/\.0+$/, '');
+  if (plain && SPREADSHEET_EXPONENT.test(plain)) return row.number(field, text) ?? text;
   if (!plain || !ORDINARY_NUMBER.test(plain)) return text;
   return String(Number(plain)) === plain ? Number(plain) : plain;
 }

@@ -42,15 +42,16 @@ function claimIds(table: SourceTable, rows: Identified<{ within?: string }>[]) {
 }
 
 /** The same rows get the same ids, in whatever order they come. */
-function makeIds(table: SourceTable, rows: Traits[], taken: Set<string>) {
+function makeIds(rows: Traits[], taken: Set<string>) {
   const stemOf = memoize((name: string) => slug(name) || shortHash(name).slice(0, 6));
   const tries = new Map<string, number>();
   const sorted = rows
     .map((row) => ({ row, key: JSON.stringify(row) }))
     .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
 
-  return sorted.map(({ row, key }) => {
-    const stem = stemOf(row.name) + (table === 'markers' ? `-${shortHash(key).slice(0, 5)}` : '');
+  return sorted.map(({ row }) => {
+    const { name, at } = row;
+    const stem = stemOf(name) + (at ? `-${shortHash(`${at.x} ${at.y}`).slice(0, 5)}` : '');
     let [id, count] = [stem, tries.get(stem) ?? 1];
     while (taken.has(id)) id = `${stem}-${++count}`;
     if (count > 1) tries.set(stem, count);
@@ -97,7 +98,7 @@ export function createIdentifier(stored: Lock, frame: Frame) {
     const kept = new Set(ids.values());
     const fresh = traits.filter((one) => !ids.has(one));
     const taken = new Set(fresh.length > 0 ? [...rows, ...records].map(({ id }) => id) : []);
-    for (const [one, id] of makeIds(table, fresh, taken)) ids.set(one, id);
+    for (const [one, id] of makeIds(fresh, taken)) ids.set(one, id);
     for (const [one, row] of lacking) row.id = ids.get(one) ?? '';
 
     lock.ids[table] = [

@@ -64,7 +64,7 @@ export function findLayout(source: string, report: Report): Layout {
   const shared = {
     root,
     settings: named(SETTINGS_FILE, 'wildmark.yml'),
-    pictures: named(PICTURES_FOLDER) ?? PICTURES_FOLDER,
+    pictures: named(PICTURES_FOLDER) ?? named('images') ?? PICTURES_FOLDER,
   };
 
   if (root === source) {

@@ -33,10 +33,10 @@ export function readings(text: string, fileMark: () => DecimalMark | undefined):
 }
 
 /**
- * The mark that a file's clear numbers agree on. Without any it is the point, except in a file of
- * semicolons, which is how spreadsheets save where the comma is the mark.
+ * The mark that a file's clear numbers agree on. Without any, it is the point only in a file that
+ * is separated by commas: where the comma is the mark, spreadsheets separate by something else.
  */
-export function decimalMarkOf(cells: unknown[], delimiter?: string): DecimalMark | undefined {
+export function decimalMarkOf(cells: unknown[], delimiter = ','): DecimalMark | undefined {
   const seen = new Set<DecimalMark>();
   for (const cell of cells) {
     if (typeof cell !== 'string') continue;
@@ -45,5 +45,5 @@ export function decimalMarkOf(cells: unknown[], delimiter?: string): DecimalMark
   }
   if (seen.size > 0) return seen.size === 1 ? [...seen][0] : undefined;
   const hasCommas = cells.some((cell) => typeof cell === 'string' && /^\W?\d+,\d{3}$/.test(cell));
-  return delimiter === ';' || hasCommas ? undefined : '.';
+  return delimiter === ',' && !hasCommas ? '.' : undefined;
 }

@@ -65,6 +65,18 @@ function usableColumns(grid: Grid, table: SourceTable, settings: Settings, repor
   });
 }
 
+const FAILED_FORMULA = /^#(DIV\/0!|N\/A|NAME\?|NULL!|NUM!|REF!|VALUE!|ERROR!)$/;
+
+function reportFailedFormulas({ rows, placeOf }: Grid, columns: Column[], report: Report) {
+  for (const { number, cells } of rows) {
+    for (const { index, header } of columns) {
+      const cell = cells[index];
+      if (typeof cell !== 'string' || !FAILED_FORMULA.test(cell)) continue;
+      report('error', placeOf(number, header), `A formula has failed here: ${cell}`);
+    }
+  }
+}
+
 /** A grid's rows, read as one of the tables. Nothing, if it lacks a column that they all need. */
 export function rowsOf(grid: Grid, table: SourceTable, settings: Settings, report: Report) {
   if (grid.rows.length === 0) return [];
@@ -91,6 +103,8 @@ export function rowsOf(grid: Grid, table: SourceTable, settings: Settings, repor
     );
     return undefined;
   }
+
+  reportFailedFormulas(grid, columns, report);
 
   const numeric = columns.filter(({ field }) => !field || DECIMAL_FIELDS.includes(field));
   const numbers = () => numeric.flatMap(({ index }) => grid.rows.map(({ cells }) => cells[index]));
