@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { PinStyle } from '@/lib/appearance';
 import type { FoundMarks } from '@/lib/foundMarks';
 import type { MapExtent, Point } from '@/lib/geometry';
 import type { PictureSource } from '@/lib/pictures';
@@ -18,8 +19,6 @@ export interface Insets {
   bottom: number;
   left: number;
 }
-
-export type PinStyle = 'pin' | 'dot' | 'icon';
 
 export interface PinLook {
   colour: string;

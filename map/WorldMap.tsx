@@ -1,0 +1,34 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/components/ui';
+
+import { useCamera } from './camera/useCamera';
+import { useDesktopMoves } from './gestures/useDesktopMoves';
+import { pinRoom } from './pins/shapes';
+import { Scene } from './Scene';
+import type { WorldMapProps } from './types';
+
+/** A tiled map with clustered pins. The Map tab and every mini-map are this. */
+export function WorldMap({ ref, testID = 'map', style, background, ...props }: WorldMapProps) {
+  const { colours } = useTheme();
+  const view = useRef<View>(null);
+  const room = pinRoom(props.pinStyle ?? 'pin', props.markerScale ?? 1);
+  const { rig, stage, move, onLayout } = useCamera(ref, props, room);
+  useDesktopMoves(view, move);
+
+  return (
+    <View
+      ref={view}
+      testID={testID}
+      role="group"
+      aria-label="World map"
+      onLayout={onLayout}
+      style={[styles.view, { backgroundColor: background ?? colours.parchmentEdge }, style]}
+    >
+      {rig && stage && <Scene {...props} testID={testID} rig={rig} stage={stage} move={move} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ view: { flexGrow: 1, overflow: 'hidden' } });

@@ -1,0 +1,39 @@
+import noop from 'lodash/noop';
+import { useMemo, useSyncExternalStore } from 'react';
+
+import type { FoundMarks } from '@/lib/foundMarks';
+
+import type { PinIndex } from './pinIndex';
+
+function watchFlags(index: PinIndex, found: FoundMarks | undefined) {
+  let flags = new Uint8Array(index.count);
+
+  function read(ids: readonly string[], into: Uint8Array<ArrayBuffer>) {
+    for (const id of ids) {
+      const n = index.numberOf(id);
+      if (n !== undefined && index.pin(n).collectible) into[n] = Number(found?.has(id));
+    }
+    flags = into;
+  }
+  if (found) {
+    for (let n = 0; n < index.count; n++) {
+      const { id, collectible } = index.pin(n);
+      if (collectible && found.has(id)) flags[n] = 1;
+    }
+  }
+
+  return {
+    current: () => flags,
+    subscribe: (onChange: () => void) =>
+      found?.subscribe((changedIds) => {
+        read(changedIds, flags.slice());
+        onChange();
+      }) ?? noop,
+  };
+}
+
+/** A flag for each found pin, by its number in the index. Every change gives a new array. */
+export function useFoundFlags(index: PinIndex, found: FoundMarks | undefined): Uint8Array {
+  const { subscribe, current } = useMemo(() => watchFlags(index, found), [index, found]);
+  return useSyncExternalStore(subscribe, current);
+}

@@ -1,0 +1,171 @@
+/**
+ * Reads every gesture from one stream of finger positions, on the UI thread. Separate pan and pinch
+ * recognisers each start late and disagree about the focal point, which makes the map slip.
+ */
+import type { SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { Point } from '@/lib/geometry';
+
+import type { Stage } from '../camera/projection';
+import { halt, isGliding, perform, release, settle, type Rig } from '../camera/rig';
+import { distance } from '../plane';
+import type { Camera } from '../types';
+import { centreOf, followFingers, zoomByDrag } from './fingers';
+
+export const DOUBLE_TAP_MS = 300;
+export const LONG_PRESS_MS = 500;
+/** The velocity at release is stale after a rest this long, and wild this soon after a pinch. */
+const FLING_GUARD_MS = 100;
+/** In points: how far a tap may wander, and how far apart a double tap's halves may land. */
+const TAP_SLOP = 8;
+const DOUBLE_TAP_SLOP = 32;
+
+/** From the first finger down to the last one up. */
+export interface Touch {
+  phase: 'still' | 'held' | 'dragging' | 'tapped';
+  /** What it began as: a new touch, the second half of a double tap, or the catch of a glide. */
+  role: 'first' | 'second' | 'catch';
+  /** The middle of the fingers when the last of them landed. */
+  origin: Point;
+  mostFingers: number;
+  fingers: Point[];
+  /** Where the fingers were when the camera last caught up with them. */
+  followed: Point[];
+  movedAt: number;
+  /** When the number of fingers last changed to anything but none, or the tap ended. */
+  changedAt: number;
+}
+
+export interface Press {
+  kind: 'tap' | 'secondTouch' | 'long';
+  spot: Point;
+  camera: Camera;
+}
+
+export interface Surface {
+  rig: Rig;
+  stage: Stage;
+  touch: SharedValue<Touch | null>;
+  onPress(press: Press): void;
+}
+
+function report({ rig, onPress }: Surface, kind: Press['kind'], spot: Point) {
+  'worklet';
+  scheduleOnRN(onPress, { kind, spot, camera: rig.camera.get() });
+}
+
+function zoomsOneHanded(touch: Touch): boolean {
+  'worklet';
+  return touch.role === 'second' && touch.mostFingers === 1;
+}
+
+function catchUp({ rig, stage }: Surface, touch: Touch) {
+  'worklet';
+  const { followed, fingers } = touch;
+  if (touch.phase !== 'dragging' || followed === fingers) return;
+  touch.followed = fingers;
+  rig.zooming.set(fingers.length > 1 || zoomsOneHanded(touch));
+  const camera = rig.camera.get();
+  rig.camera.set(
+    zoomsOneHanded(touch)
+      ? zoomByDrag(camera, touch.origin, centreOf(fingers).y - centreOf(followed).y, stage)
+      : followFingers(camera, followed, fingers, stage),
+  );
+}
+
+function begin(surface: Surface, fingers: Point[]) {
+  'worklet';
+  const now = Date.now();
+  const origin = centreOf(fingers);
+  const last = surface.touch.get();
+  const followsTap =
+    last?.phase === 'tapped' &&
+    now - last.changedAt < DOUBLE_TAP_MS &&
+    distance(origin, last.origin) < DOUBLE_TAP_SLOP;
+  const touch: Touch = {
+    phase: 'still',
+    role: followsTap ? 'second' : isGliding(surface.rig) ? 'catch' : 'first',
+    origin,
+    mostFingers: fingers.length,
+    fingers,
+    followed: fingers,
+    movedAt: now,
+    changedAt: now,
+  };
+  surface.touch.set(touch);
+  halt(surface.rig);
+  if (followsTap) return report(surface, 'secondTouch', origin);
+
+  setTimeout(() => {
+    if (touch.phase !== 'still' || touch.mostFingers > 1 || touch.fingers.length === 0) return;
+    touch.phase = 'held';
+    if (touch.role === 'first') report(surface, 'long', origin);
+  }, LONG_PRESS_MS);
+}
+
+export function fingersLanded(surface: Surface, fingers: Point[], landed: number) {
+  'worklet';
+  const touch = surface.touch.get();
+  if (!touch || landed === fingers.length) return begin(surface, fingers);
+  catchUp(surface, touch);
+  touch.origin = centreOf(fingers);
+  touch.mostFingers = Math.max(touch.mostFingers, fingers.length);
+  touch.fingers = touch.followed = fingers;
+  touch.changedAt = Date.now();
+}
+
+export function fingersMoved(surface: Surface, fingers: Point[]) {
+  'worklet';
+  const touch = surface.touch.get();
+  if (touch?.fingers.length !== fingers.length) return;
+  const strayed = (start: Point, n: number) => distance(start, fingers[n] ?? start) > TAP_SLOP;
+  if (touch.phase !== 'dragging' && !touch.followed.some(strayed)) return;
+  touch.phase = 'dragging';
+  touch.fingers = fingers;
+  touch.movedAt = Date.now();
+  // Browsers report each finger on its own. The camera moves once, when the frame has them all.
+  requestAnimationFrame(() => catchUp(surface, touch));
+}
+
+function tap(surface: Surface, touch: Touch) {
+  'worklet';
+  const { rig, stage } = surface;
+  const spot = touch.origin;
+  if (touch.mostFingers === 2) perform(rig, { kind: 'zoom', levels: -1, spot }, stage);
+  else if (zoomsOneHanded(touch)) perform(rig, { kind: 'zoom', levels: 1, spot }, stage);
+  else if (touch.mostFingers === 1 && touch.role === 'first') {
+    touch.phase = 'tapped';
+    touch.changedAt = Date.now();
+    report(surface, 'tap', spot);
+  }
+}
+
+export function fingersLifted(surface: Surface, remaining: Point[]) {
+  'worklet';
+  const touch = surface.touch.get();
+  if (!touch) return;
+  catchUp(surface, touch);
+  touch.fingers = touch.followed = remaining;
+  const rested = touch.mostFingers > 1 && Date.now() - touch.changedAt > LONG_PRESS_MS;
+  if (touch.phase === 'still' && rested) touch.phase = 'held';
+  if (remaining.length > 0) touch.changedAt = Date.now();
+  else if (touch.phase === 'still') tap(surface, touch);
+}
+
+/** The last finger has lifted, or the system has taken the touch away, which gives no velocity. */
+export function touchEnded(surface: Surface, velocity?: Point) {
+  'worklet';
+  const { rig, stage } = surface;
+  const touch = surface.touch.get();
+  if (!touch) return;
+  touch.fingers = touch.followed = [];
+  if (rig.animation.get()) return;
+  if (touch.phase !== 'dragging') return settle(rig);
+
+  const now = Date.now();
+  const justPinched = touch.mostFingers > 1 && now - touch.changedAt < FLING_GUARD_MS;
+  const flung = now - touch.movedAt < FLING_GUARD_MS && !justPinched && !zoomsOneHanded(touch);
+  rig.zooming.set(false);
+  release(rig, flung ? velocity : undefined, stage);
+}

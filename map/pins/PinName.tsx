@@ -1,0 +1,40 @@
+import { StyleSheet, Text, View } from 'react-native';
+
+import { mapColours, mapLettering } from '@/constants/map';
+import { corner } from '@/constants/metrics';
+
+import type { Mark } from './marks';
+import { NAME_PADDING, nameGap, nameWidth } from './names';
+import type { Shape } from './shapes';
+
+interface Props extends Pick<Mark, 'name' | 'emphasis'> {
+  side: 'left' | 'right';
+  shape: Shape;
+}
+
+export function PinName({ name, side, shape, emphasis }: Props) {
+  const width = nameWidth(name);
+  const gap = nameGap(shape, emphasis);
+  const left = shape.head.x + (side === 'right' ? gap : -gap - width);
+  const top = shape.head.y - mapLettering.name.lineHeight / 2;
+  return (
+    <View aria-hidden style={[styles.room, styles[side], { left, top, width }]}>
+      <Text allowFontScaling={false} numberOfLines={1} style={styles.plate}>
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { position: 'absolute', pointerEvents: 'none' },
+  left: { alignItems: 'flex-end' },
+  right: { alignItems: 'flex-start' },
+  plate: {
+    ...mapLettering.name,
+    paddingHorizontal: NAME_PADDING,
+    borderRadius: corner.md,
+    backgroundColor: mapColours.nameplate,
+    color: mapColours.ink,
+  },
+});

@@ -1,0 +1,42 @@
+import minBy from 'lodash/minBy';
+
+import { TOUCH_TARGET } from '@/constants/metrics';
+import type { Point } from '@/lib/geometry';
+
+import type { Move } from '../camera/aim';
+import { toScreen, type Frame } from '../camera/projection';
+import { layoutZoom } from '../camera/useRegion';
+import { groupPins } from '../clusters/grouping';
+import { boxAround, middleOf } from '../plane';
+import type { Camera } from '../types';
+import { shapeFor, spacingFor, type Arrangement, type Cast } from './arrange';
+import type { Mark } from './marks';
+
+/** The nearest mark whose target holds a spot on the screen. A small pin's target is no smaller. */
+export function markAt(spot: Point, camera: Camera, frame: Frame, { cast, seats }: Arrangement) {
+  const hits = seats.flatMap((mark) => {
+    if (!mark) return [];
+    const { head, anchor, height } = shapeFor(cast, mark);
+    const position = toScreen(mark, camera, frame);
+    const across = spot.x - position.x;
+    const down = spot.y - (position.y - anchor.y + head.y);
+    const reach = Math.max(head.x, TOUCH_TARGET / 2);
+    const hit =
+      Math.abs(across) <= reach && down >= -reach && down <= Math.max(reach, height - head.y);
+    return hit ? [{ mark, away: Math.hypot(across, down) }] : [];
+  });
+  return minBy(hits, 'away')?.mark;
+}
+
+/** The move that splits a cluster, a whole level at a time. There is none for pins on one spot. */
+export function moveToSplit(mark: Mark, cast: Cast, from: number, limit: number): Move | undefined {
+  const { index } = cast.crowd;
+  const members = new Set(mark.members);
+  const box = boxAround(mark.members.map((n) => ({ x: index.xs[n]!, y: index.ys[n]! })));
+  for (let zoom = from; zoom < limit;) {
+    zoom = Math.min(zoom + 1, limit);
+    const grouping = groupPins(index, (n) => members.has(n), spacingFor(cast, layoutZoom(zoom)));
+    if (grouping.countIn(box) > 1) return { kind: 'centre', point: middleOf(box), zoom };
+  }
+  return undefined;
+}

@@ -1,0 +1,42 @@
+import sortBy from 'lodash/sortBy';
+import { StyleSheet, View } from 'react-native';
+
+import { PARCHMENT } from '@/constants/theme';
+import { groupBy } from '@/lib/collections';
+import type { PictureSource } from '@/lib/pictures';
+
+import { scaleAt, type Frame } from '../camera/projection';
+import type { Rig } from '../camera/rig';
+import { tileKey } from './coverage';
+import { Tile } from './Tile';
+import { useTiles } from './useTiles';
+
+interface Props {
+  rig: Rig;
+  frame: Frame;
+  pictures: PictureSource;
+}
+
+/** The map's picture, in map pixels. Each level is scaled as a whole, and finer ones lie on top. */
+export function TileLayer({ rig, frame, pictures }: Props) {
+  const { map } = frame;
+  const { tileSet, shown } = useTiles(rig, frame, pictures);
+  const levels = [...groupBy(sortBy(shown, 'z'), ({ z }) => z)];
+  return (
+    <View aria-hidden style={[styles.sheet, { width: map.width, height: map.height }]}>
+      {levels.map(([z, tiles]) => (
+        <View key={z} style={[styles.level, { transform: [{ scale: 1 / scaleAt(z, map) }] }]}>
+          {tiles.map((tile) => (
+            <Tile key={tileKey(tile)} {...tile} tileSet={tileSet} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Tiles at the right and bottom are padded past the map's edge.
+  sheet: { overflow: 'hidden', backgroundColor: PARCHMENT, pointerEvents: 'none' },
+  level: { position: 'absolute', inset: 0, transformOrigin: 'left top' },
+});

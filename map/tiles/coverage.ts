@@ -1,0 +1,49 @@
+import sortBy from 'lodash/sortBy';
+
+import { TILE_SIZE, type TileAddress } from '@/lib/geometry';
+
+import { scaleAt, visibleBox, type Frame } from '../camera/projection';
+import { clamp, distance, middleOf, type Box } from '../plane';
+import type { Camera } from '../types';
+
+/** The first and last columns and rows of one level. */
+export interface TileRange extends Box {
+  z: number;
+}
+
+/** Tiles this many points outside the view are loaded ahead of a pan. */
+const LOOK_AHEAD = 32;
+
+/** The tiles that a camera needs, none of them outside the map. */
+export function tileRange(camera: Camera, frame: Frame, pixelRatio: number): TileRange {
+  'worklet';
+  const { map } = frame;
+  // A dense screen shows a stretched tile's blur sooner, so it changes to the finer level sooner.
+  const z = clamp(Math.round(camera.zoom + (pixelRatio >= 2 ? 0.25 : 0)), 0, map.maxZoom);
+  const span = TILE_SIZE / scaleAt(z, map);
+  const { left, top, right, bottom } = visibleBox(camera, frame, LOOK_AHEAD);
+  return {
+    z,
+    left: Math.floor(Math.max(left, 0) / span),
+    top: Math.floor(Math.max(top, 0) / span),
+    right: Math.ceil(Math.min(right, map.width) / span) - 1,
+    bottom: Math.ceil(Math.min(bottom, map.height) / span) - 1,
+  };
+}
+
+/** From the centre out. */
+export function tilesIn(range: TileRange): TileAddress[] {
+  const tiles: TileAddress[] = [];
+  for (let y = range.top; y <= range.bottom; y++) {
+    for (let x = range.left; x <= range.right; x++) tiles.push({ z: range.z, x, y });
+  }
+  const middle = middleOf(range);
+  return sortBy(tiles, (tile) => distance(tile, middle));
+}
+
+export const tileKey = ({ z, x, y }: TileAddress) => `${z}/${x}/${y}`;
+
+/** The tile of a coarser level that this one is part of. */
+export function ancestorOf({ z, x, y }: TileAddress, level: number): TileAddress {
+  return { z: level, x: x >> (z - level), y: y >> (z - level) };
+}

@@ -1,0 +1,42 @@
+import { useEffect, useMemo, useState } from 'react';
+import { PixelRatio } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { PictureSource } from '@/lib/pictures';
+
+import type { Frame } from '../camera/projection';
+import type { Rig } from '../camera/rig';
+import { encloses } from '../plane';
+import { tileRange, type TileRange } from './coverage';
+import { createTileSet, type ShownTile } from './tileSet';
+
+/** The tiles to mount, following the camera. Failed ones are tried again wherever it next rests. */
+export function useTiles({ camera, lastRest }: Rig, frame: Frame, pictures: PictureSource) {
+  const [shown, setShown] = useState<ShownTile[]>([]);
+  const tileSet = useMemo(() => createTileSet(pictures, setShown), [pictures]);
+  const { show, retry, clear } = tileSet;
+  const reported = useSharedValue<TileRange | null>(null);
+  const pixelRatio = PixelRatio.get();
+
+  useEffect(() => clear, [clear]);
+  useEffect(() => {
+    show(tileRange(camera.get(), frame, pixelRatio));
+    reported.set(null);
+  }, [show, camera, frame, pixelRatio, reported]);
+
+  useAnimatedReaction(
+    () => tileRange(camera.get(), frame, pixelRatio),
+    (range) => {
+      const last = reported.get();
+      if (last?.z === range.z && encloses(last, range)) return;
+      reported.set(range);
+      scheduleOnRN(show, range);
+    },
+  );
+  useAnimatedReaction(
+    () => lastRest.get(),
+    () => scheduleOnRN(retry),
+  );
+  return { tileSet, shown };
+}

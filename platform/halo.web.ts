@@ -1,0 +1,5 @@
+const OFFSETS = ['-1px -1px', '1px -1px', '-1px 1px', '1px 1px', '0 0'];
+
+export function haloLayers(colour: string) {
+  return [{ textShadow: OFFSETS.map((offset) => `${offset} 1.5px ${colour}`).join() }];
+}
