@@ -28,3 +28,6 @@ export const mapLettering = {
   region: { fontFamily: face.loreBoldItalic, fontSize: 19, lineHeight: 26, letterSpacing: 0.8 },
   place: { fontFamily: face.loreBoldItalic, fontSize: 16, lineHeight: 26, letterSpacing: 0.4 },
 } satisfies Record<string, TextStyle>;
+
+/** Where a search hit is shown, and the closest that fitting pins into view goes. */
+export const CLOSE_UP_ZOOM = 4;

@@ -38,11 +38,6 @@ export function contains(box: Box, { x, y }: Point): boolean {
   return x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;
 }
 
-/** The point itself, or the nearest one on the map's edge. */
-export function ontoMap(point: Point, map: Size): Point {
-  return { x: clamp(point.x, 0, map.width), y: clamp(point.y, 0, map.height) };
-}
-
 export function boxAround(points: readonly Point[]): Box {
   const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   for (const { x, y } of points) {

@@ -1,3 +1,4 @@
+import { CLOSE_UP_ZOOM } from '@/constants/map';
 import type { Point } from '@/lib/geometry';
 
 import { clamp, middleOf, type Box } from '../plane';
@@ -12,8 +13,6 @@ export type Move =
   | { kind: 'reveal'; point: Point }
   | { kind: 'zoom'; levels: number; spot?: Point }
   | { kind: 'pan'; by: Point };
-
-const CLOSEST_FIT = 4;
 
 /** Puts a box in the middle of the view, or of its clear part where it would be covered there. */
 function centre(box: Box, wantedZoom: number, stage: Stage): Camera {
@@ -39,7 +38,7 @@ function fit(box: Box, stage: Stage): Camera {
     (clear.right - clear.left) / (box.right - box.left),
     (clear.bottom - clear.top) / (box.bottom - box.top),
   );
-  return centre(box, Math.min(stage.map.maxZoom + Math.log2(scale), CLOSEST_FIT), stage);
+  return centre(box, Math.min(stage.map.maxZoom + Math.log2(scale), CLOSE_UP_ZOOM), stage);
 }
 
 function reveal(point: Point, from: Camera, stage: Stage): Camera {

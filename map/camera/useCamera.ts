@@ -3,9 +3,9 @@ import type { LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import type { Point } from '@/lib/geometry';
+import { clampToMap, type MapExtent, type Point } from '@/lib/geometry';
 
-import { boxAround, ontoMap, type Size } from '../plane';
+import { boxAround, type Size } from '../plane';
 import type { Camera, InitialView, Insets, WorldMapHandle, WorldMapProps } from '../types';
 import { useStableCallback } from '../useStableCallback';
 import { aim, overview, type Move } from './aim';
@@ -17,8 +17,8 @@ type Options = Pick<WorldMapProps, 'extent' | 'insets' | 'initialView' | 'zoomLi
 
 const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
 
-function fitting(points: readonly Point[], map: Size): Move {
-  return { kind: 'fit', box: boxAround(points.map((point) => ontoMap(point, map))) };
+function fitting(points: readonly Point[], map: MapExtent): Move {
+  return { kind: 'fit', box: boxAround(points.map((point) => clampToMap(point, map))) };
 }
 
 function openingCamera(view: InitialView | undefined, stage: Stage): Camera {
@@ -77,9 +77,9 @@ export function useCamera(ref: Ref<WorldMapHandle> | undefined, options: Options
 
   useImperativeHandle(ref, () => ({
     flyTo: (point, zoom, covered) =>
-      move({ kind: 'centre', point: ontoMap(point, map), zoom }, covered),
+      move({ kind: 'centre', point: clampToMap(point, map), zoom }, covered),
     fit: (points, covered) => points.length > 0 && move(fitting(points, map), covered),
-    reveal: (point, covered) => move({ kind: 'reveal', point: ontoMap(point, map) }, covered),
+    reveal: (point, covered) => move({ kind: 'reveal', point: clampToMap(point, map) }, covered),
     zoomBy: (levels) => move({ kind: 'zoom', levels }),
     camera: () =>
       newestView.current?.rig.camera.get() ?? { x: map.width / 2, y: map.height / 2, zoom: 0 },

@@ -1,9 +1,8 @@
-import type { Point } from '@/lib/geometry';
+import { clampToMap, type MapExtent, type Point } from '@/lib/geometry';
 
 import type { Emphasis } from '../clusters/crowd';
 import type { Cluster } from '../clusters/grouping';
 import type { PinIndex } from '../clusters/pinIndex';
-import { ontoMap, type Size } from '../plane';
 import type { ExtraPin, MapPin, PinLook } from '../types';
 
 /** One thing drawn on the map: a pin, or a cluster in the guise of its leading pin. */
@@ -42,8 +41,8 @@ export function clusterMark(
   return { id, name, x, y, colour, icon, text, emphasis, count, collectible, found, members };
 }
 
-export function extraMark(pin: ExtraPin, emphasis: Emphasis, map: Size): Mark {
+export function extraMark(pin: ExtraPin, emphasis: Emphasis, map: MapExtent): Mark {
   const { id, name, colour, icon, text } = pin;
   const tally = { count: 1, collectible: 0, found: 0, members: [] };
-  return { id, name, ...ontoMap(pin, map), colour, icon, text, emphasis, ...tally };
+  return { id, name, ...clampToMap(pin, map), colour, icon, text, emphasis, ...tally };
 }
