@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { createPace } from '@/content/pace';
 import { countOf, formatCount } from '@/lib/format';
-import { collectibleOf } from '@/lib/lore';
+import { collectibleOf, prepareSearch } from '@/lib/lore';
 import type { LoreNote } from '@/lib/schema';
 import { selectFoundAt } from '@/store/found';
 
@@ -31,4 +33,20 @@ export function useNoteTally(notes: readonly LoreNote[]) {
       ? `${formatCount(found)} of ${formatCount(total)} found`
       : countOf(notes.length, 'note');
   return { found, total, words };
+}
+
+async function runInSlices(steps: Iterator<unknown>) {
+  const pace = createPace();
+  await pace.rest();
+  while (!steps.next().done) if (pace.isDue()) await pace.rest();
+}
+
+/** Reads the notes between frames, so that the first keystroke does not parse them all. */
+export function usePreparedSearch() {
+  const catalog = useCatalog();
+  useEffect(() => {
+    const steps = prepareSearch(catalog);
+    void runInSlices(steps);
+    return () => void steps.return();
+  }, [catalog]);
 }

@@ -22,6 +22,13 @@ const noteGroups = perCatalog(({ notes }) => groupsOf(notes, 'Other notes'));
 const titleIndex = perCatalog(({ notes }) => createSearchIndex(notes, titleOf));
 const textIndex = perCatalog(({ notes }) => createSearchIndex(notes, titleOf, textOf));
 
+/** All that the first search would have to wait for, in small steps. */
+export function* prepareSearch(catalog: Catalog) {
+  for (const note of catalog.notes) yield textOf(note);
+  yield titleIndex(catalog);
+  yield textIndex(catalog);
+}
+
 /** Every note, in the order of the list. */
 export const readingOrder = perCatalog((catalog) =>
   noteGroups(catalog).flatMap(({ members }) => members),

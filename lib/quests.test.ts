@@ -1,6 +1,17 @@
 import { catalogOf, objectives, world } from '@/test/fixtures/world';
 
-import { nextSteps, progressOf, questMarkers, questsIn, stateOf, stepsByMarker } from './quests';
+import {
+  nextSteps,
+  progressOf,
+  questLines,
+  questMarkers,
+  questsAfter,
+  questsBefore,
+  questsIn,
+  stateOf,
+  stepsByMarker,
+} from './quests';
+import { parseQuery } from './search';
 
 const catalog = catalogOf();
 const steps = (numbers) => new Set(numbers.map((number) => `step${number}`));
@@ -71,5 +82,54 @@ describe('a quest that returns to a marker', () => {
     [[1, 3], 3, true],
   ])('with steps %j done, the marker stands for step %i', (ticked, number, done) => {
     expect(stepsByMarker(errand, steps(ticked)).get('forge')).toMatchObject({ number, done });
+  });
+
+  test.each([
+    [[], 3],
+    [[1], 1],
+  ])('with steps %j done, it stands for step %i when that is asked about', (ticked, number) => {
+    expect(stepsByMarker(errand, steps(ticked), `step${number}`).get('forge').number).toBe(number);
+  });
+});
+
+describe('quests in groups', () => {
+  const quest = (name, sort, group, requires) => ({
+    id: name,
+    name,
+    description: '',
+    sort,
+    group,
+    requires,
+  });
+  const story = catalogOf({
+    quests: [
+      quest('Stray Iron', 0),
+      quest('Iron Gate', 3, 'Main', ['Fire', 'gone', 'Fire']),
+      quest('Eels', 2, 'Side'),
+      quest('Fire', 1, 'Main'),
+    ],
+  });
+  const everything = ids(story.quests());
+  const underHeadings = ['Main', 'Fire', 'Iron Gate', 'Side', 'Eels', 'Other quests', 'Stray Iron'];
+
+  test.each([
+    ['', everything, underHeadings],
+    ['i', everything, underHeadings],
+    ['', ['Eels'], ['Side', 'Eels']],
+    ['ir', everything, ['Iron Gate', 'Stray Iron', 'Fire']],
+    ['ir', ['Fire', 'Eels'], ['Fire']],
+    ['zzqq', everything, []],
+  ])('searching for %j among %j', (typed, among, expected) => {
+    const lines = questLines(story, among.map(story.quest), parseQuery(typed));
+    expect(lines.map((line) => line.heading ?? line.id)).toEqual(expected);
+  });
+
+  test('without any group there is no heading', () => {
+    expect(questLines(catalog, catalog.quests(), parseQuery(''))).toEqual(catalog.quests());
+  });
+
+  test('earlier and later quests are listed once, if they exist', () => {
+    expect(ids(questsBefore(story, story.quest('Iron Gate')))).toEqual(['Fire']);
+    expect(ids(questsAfter(story, story.quest('Fire')))).toEqual(['Iron Gate']);
   });
 });

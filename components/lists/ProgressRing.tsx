@@ -10,30 +10,33 @@ interface Props {
   /** Under way: drawn after `done`, in the accent. */
   begun?: number;
   total: number;
+  /** In place of the percentage. */
+  figures?: string;
+  colour?: string;
 }
 
 const SIDE = wellSize.lg - space.sm;
 const RADIUS = (SIDE - stroke.bar) / 2;
 const ROUND = 2 * Math.PI * RADIUS;
 
-/** How much of a whole list is done, for the corner of its header. */
-export function ProgressRing({ label, done, begun = 0, total }: Props) {
+/** How much is done, for the corner of a header. */
+export function ProgressRing({ label, done, begun = 0, total, figures, colour }: Props) {
   const { colours } = useTheme();
   const surface = useSurface('floating');
-  if (total === 0) return null;
   // Rounded down, so that only all of it is 100%.
-  const percent = Math.floor((100 * done) / total);
-  const arc = (count: number, colour: string) =>
-    count > 0 && (
+  const percent = total > 0 ? Math.floor((100 * done) / total) : 0;
+  const text = figures ?? `${percent}%`;
+  const arc = (share: number, ink: string) =>
+    share > 0 && (
       <Circle
         cx={SIDE / 2}
         cy={SIDE / 2}
         r={RADIUS}
         fill="none"
-        stroke={colour}
+        stroke={ink}
         strokeWidth={stroke.bar}
         strokeLinecap="round"
-        strokeDasharray={[(ROUND * count) / total, ROUND]}
+        strokeDasharray={[ROUND * share, ROUND]}
       />
     );
   return (
@@ -48,13 +51,13 @@ export function ProgressRing({ label, done, begun = 0, total }: Props) {
     >
       <View style={styles.fromTop}>
         <Svg width={SIDE} height={SIDE}>
-          {arc(total, colours.border)}
-          {arc(begun && done + begun, colours.accentFill[0])}
-          {arc(done, colours.done)}
+          {arc(1, colours.border)}
+          {arc(begun && (done + begun) / total, colours.accentFill[0])}
+          {arc(done / total, colour ?? colours.done)}
         </Svg>
       </View>
-      <Text variant={percent < 100 ? 'figure' : 'tiny'} allowFontScaling={false}>
-        {percent}%
+      <Text variant={text.length > 3 ? 'tiny' : 'figure'} allowFontScaling={false}>
+        {text}
       </Text>
     </View>
   );

@@ -7,7 +7,7 @@ export function LoreHeader() {
   const { found, total, words } = useNoteTally(useCatalog().notes);
   return (
     <ScreenHeader title="Lore" eyebrow={words}>
-      <ProgressRing label="Notes found" done={found} total={total} />
+      {total > 0 && <ProgressRing label="Notes found" done={found} total={total} />}
     </ScreenHeader>
   );
 }

@@ -7,20 +7,20 @@ import { Chip, layout, SearchField } from '@/components/ui';
 import { space } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useLingering } from '@/hooks/useLingering';
-import { useMissingNotes, useNoteTally } from '@/hooks/useLore';
+import { useMissingNotes, useNoteTally, usePreparedSearch } from '@/hooks/useLore';
+import { useTypedQuery } from '@/hooks/useTypedQuery';
 import type { Heading } from '@/lib/groups';
 import { collectibleOf, noteLines } from '@/lib/lore';
 import type { LoreNote } from '@/lib/schema';
-import { parseQuery } from '@/lib/search';
 
 import { NoNotes } from './NoNotes';
 import { NoteCard } from './NoteCard';
 
 export function LoreList() {
   const catalog = useCatalog();
-  const [typed, setTyped] = useState('');
+  usePreparedSearch();
+  const { typed, setTyped, query } = useTypedQuery();
   const [missingOnly, setMissingOnly] = useState(false);
-  const query = parseQuery(typed);
   const view = `${missingOnly} ${typed}`;
   const missing = useMissingNotes(missingOnly ? catalog.notes : []);
   const notes = useLingering(missingOnly ? missing : catalog.notes, view);

@@ -19,8 +19,8 @@ interface Props {
 }
 
 const ALIGNMENTS = ['center', 'right'] as const;
-/** A letter's usual width, as a share of the font size. */
-const LETTER = 0.52;
+/** A generous width for a letter, as a share of the font size. */
+const LETTER = 0.54;
 const LONGEST_WORD = 16;
 
 const ColumnsContext = createContext<ViewStyle[]>([]);
@@ -34,7 +34,7 @@ function measureColumns(table: ASTNode, letter: number) {
   return unzip(rows.map((row) => row.children.map(wordsIn))).map((cells) => {
     const longest = (texts: string[]) => max(texts.map(({ length }) => length)) ?? 0;
     const word = Math.min(longest(cells.flatMap((cell) => cell.split(' '))), LONGEST_WORD);
-    return { width: word * letter + 2 * space.sm, flexGrow: longest(cells) - word + 1 };
+    return { width: (word + 1) * letter + 2 * space.sm, flexGrow: longest(cells) - word + 1 };
   });
 }
 

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Tap, Text, Tick } from '@/components/ui';
+import { layout, Tap, Text, Tick } from '@/components/ui';
 import { space, TOUCH_TARGET } from '@/constants/metrics';
-import { face } from '@/constants/type';
 import { useIsObjectiveDone } from '@/hooks/useQuests';
 import type { Objective } from '@/lib/schema';
 
@@ -50,7 +49,7 @@ export function ObjectiveCheck({ objective, number, next, lines, onToggle, style
         variant="strong"
         tone={done ? 'muted' : 'text'}
         numberOfLines={lines}
-        style={[styles.text, done && styles.struck]}
+        style={[layout.fill, done && styles.struck]}
       >
         {objective.text}
       </Text>
@@ -61,15 +60,14 @@ export function ObjectiveCheck({ objective, number, next, lines, onToggle, style
 const styles = StyleSheet.create({
   // As tall with one line as with two.
   row: {
-    minHeight: TOUCH_TARGET + space.md,
+    minHeight: TOUCH_TARGET + space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingVertical: space.xs + space.hair,
+    paddingVertical: space.xs,
   },
   box: { alignItems: 'center', justifyContent: 'center' },
   number: { position: 'absolute' },
-  // One weight in every state, or a tick could wrap the text anew and move the rows below.
-  text: { flex: 1, fontFamily: face.semibold },
+  // Not lighter as well, or a tick could wrap the text anew and move the rows below.
   struck: { textDecorationLine: 'line-through' },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { ProgressRing } from '@/components/lists/ProgressRing';
 import { Badge, knownGlyph, Track, useTheme, Well, type IconName } from '@/components/ui';
 import { corner, space } from '@/constants/metrics';
 import type { Tone } from '@/constants/theme';
@@ -8,7 +9,7 @@ import { hueFor } from '@/lib/palette';
 import type { QuestProgress, QuestState } from '@/lib/quests';
 import type { Quest } from '@/lib/schema';
 
-const STATE_TONES: Record<QuestState, Tone> = {
+export const STATE_TONES: Record<QuestState, Tone> = {
   'Not started': 'muted',
   'In progress': 'accent',
   Completed: 'done',
@@ -27,11 +28,28 @@ export function QuestCount({ progress, icon }: { progress: QuestProgress; icon?:
   );
 }
 
+function useFill(state: QuestState) {
+  const { colours } = useTheme();
+  return state === 'Completed' ? colours.done : colours.accentFill[0];
+}
+
+export function QuestRing({ progress: { state, done, total } }: { progress: QuestProgress }) {
+  return (
+    <ProgressRing
+      label="Objectives done"
+      done={done}
+      total={total}
+      figures={`${done}/${total}`}
+      colour={useFill(state)}
+    />
+  );
+}
+
 /** A notch for each objective, so that a step that was skipped shows as a gap. */
 export function QuestTrack({ questId, style }: { questId: string; style?: StyleProp<ViewStyle> }) {
   const { colours } = useTheme();
   const { objectives, doneIds, state, done, total } = useQuestProgress(questId);
-  const colour = state === 'Completed' ? colours.done : colours.accentFill[0];
+  const colour = useFill(state);
   if (total === 0 || total > MOST_NOTCHES) {
     // Keyed, or a recycled card would glide from the last quest's length.
     return <Track key={questId} done={done} total={total} colour={colour} style={style} />;

@@ -9,11 +9,11 @@ import { space } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useLingering } from '@/hooks/useLingering';
 import { useCompletedCount, useQuests } from '@/hooks/useQuests';
+import { useTypedQuery } from '@/hooks/useTypedQuery';
 import { formatCount } from '@/lib/format';
 import type { Heading } from '@/lib/groups';
 import { QUEST_FILTERS, questLines, type QuestFilter } from '@/lib/quests';
 import type { Quest } from '@/lib/schema';
-import { parseQuery } from '@/lib/search';
 
 import { NoQuests } from './NoQuests';
 import { QuestCard } from './QuestCard';
@@ -23,9 +23,8 @@ const SEGMENTS = QUEST_FILTERS.map((value) => ({ value, label: value }));
 export function QuestList() {
   const catalog = useCatalog();
   const [filter, setFilter] = useState<QuestFilter>('All');
-  const [typed, setTyped] = useState('');
+  const { typed, setTyped, query } = useTypedQuery();
   const [unfoldedIds, setUnfoldedIds] = useState<string[]>([]);
-  const query = parseQuery(typed);
   const view = `${filter} ${typed}`;
   const quests = useLingering(useQuests(filter), view);
   const toggle = (questId: string) => setUnfoldedIds((ids) => xor(ids, [questId]));

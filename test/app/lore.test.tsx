@@ -1,0 +1,65 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { stories } from '../fixtures/stories';
+import { world } from '../fixtures/world';
+import { standIn } from '../standIn';
+import { resetDevice } from '../support/device';
+import { openApp, press, restartApp, typeInto } from '../support/renderApp';
+
+beforeEach(async () => {
+  await resetDevice();
+  standIn.publish(stories);
+});
+
+const card = (id) => within(screen.getByTestId(`note-${id}`));
+const listed = () =>
+  screen.queryAllByTestId(/^note-/).map(({ props }) => props.testID.replace('note-', ''));
+
+it('lists title matches before those in the text, with the match stressed', async () => {
+  await openApp('/lore');
+  expect(screen.getByRole('heading', { name: 'The Forge' })).toBeOnTheScreen();
+  expect(card('ledger').getByText('The coal is gone.')).toBeOnTheScreen();
+  await typeInto('Search lore', 'coal');
+  expect(listed()).toEqual(['tally', 'ledger']);
+  expect(card('tally').getByText('Coal')).toBeOnTheScreen();
+  expect(card('ledger').getByText('coal')).toBeOnTheScreen();
+  await typeInto('Search lore', 'zzqq');
+  expect(screen.getByText("No matches for 'zzqq'.")).toBeOnTheScreen();
+});
+
+it('takes its ticks and its "Not found" filter from the markers', async () => {
+  await openApp('/lore');
+  expect(card('song').queryByRole('checkbox')).toBeNull();
+  await press('checkbox', 'Not found');
+  fireEvent.press(card('tally').getByRole('checkbox', { name: 'Found' }));
+  expect(listed()).toEqual(['tally', 'ledger']);
+  expect(screen.getByText('1 of 2 found')).toBeOnTheScreen();
+
+  await restartApp('/lore');
+  await press('checkbox', 'Not found');
+  expect(listed()).toEqual(['ledger']);
+  await press('button', /The Smith’s Ledger/);
+  await press('checkbox', 'Found');
+  await press('button', 'Back');
+  expect(screen.getByText('The codex is complete')).toBeOnTheScreen();
+});
+
+it('turns pages in the order of the list, and goes back in one step', async () => {
+  await openApp('/note/tally');
+  expect(screen.queryByRole('button', { name: /^Previous note/ })).toBeNull();
+  await press('button', 'Next note: The Smith’s Ledger');
+  await press('button', 'Next note: A Walking Song');
+  expect(screen.getByText('Lore · 3 of 3')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Next note|^Show on map/ })).toBeNull();
+  await press('button', 'Previous note: The Smith’s Ledger');
+  await press('button', 'Back');
+  expect(listed()).toEqual(['tally', 'ledger', 'song']);
+});
+
+it('says so when a note, or all lore, is not in the game data', async () => {
+  standIn.publish({ ...world, loreNotes: [] });
+  await openApp('/note/constructor');
+  expect(screen.getByText('This note is not in the game data')).toBeOnTheScreen();
+  await press('button', 'Return');
+  expect(screen.getByText('No lore yet')).toBeOnTheScreen();
+});
