@@ -28,6 +28,7 @@ const MAP_CODE = [
   'nature',
   'buildings',
   'places',
+  'sea',
   'layers.ts',
 ];
 

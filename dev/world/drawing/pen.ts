@@ -45,6 +45,16 @@ export class Pen {
     this.stroke(typeof shape === 'string' ? shape : `${polyline(shape)}Z`, ink, width);
   }
 
+  /** Paints a body with bulk: all of it to the right of the line `shadeFrom` is in shade. */
+  rounded(outline: string, paint: Paint, shadeFrom: string, dress?: () => void) {
+    this.fill(outline, paint);
+    this.within(outline, () => {
+      dress?.();
+      this.fill(`${shadeFrom}h300V60Z`, '#2624484D');
+    });
+    this.stroke(outline);
+  }
+
   /** A thick line with an inked edge. */
   rod(shape: Shape, paint: Paint, width: number, ink = INK) {
     this.stroke(shape, ink, width + INK_WIDTH * 1.6);
@@ -79,6 +89,11 @@ export class Pen {
   /** Draws with the origin moved to a point. */
   at({ x, y }: Point, draw: (pen: Pen) => void, scale = 1) {
     this.transformed([scale, 0, 0, scale, x, y], draw);
+  }
+
+  turned(angle: number, draw: (pen: Pen) => void) {
+    const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+    this.transformed([cos, sin, -sin, cos, 0, 0], draw);
   }
 
   transformed(matrix: [number, number, number, number, number, number], draw: (pen: Pen) => void) {

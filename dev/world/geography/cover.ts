@@ -2,6 +2,7 @@ import { type Field, sampled } from '../maths/field';
 import { noiseFor } from '../maths/random';
 import { byRegion } from './regions';
 import { offshore } from './shoreline';
+import { toSite } from './sites';
 import { ice, toPlace, toRoad } from './terrain';
 
 const driftNoise = noiseFor('drifts', 330, 3);
@@ -18,7 +19,7 @@ export const ash = blanket(byRegion({ cinderhorn: 1 }));
 
 /** How much open ground there is round a point: to water, ice, a road or a place's clearing. */
 export const room = sampled((x, y) =>
-  Math.min(-offshore(x, y), -ice(x, y), toRoad(x, y) - 12, toPlace(x, y) + 20),
+  Math.min(-offshore(x, y), -ice(x, y), toRoad(x, y) - 12, toPlace(x, y) - 4, toSite(x, y) - 62),
 );
 
 const moor = byRegion({ cairnmoor: 0.1 }, -2);

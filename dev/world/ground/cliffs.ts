@@ -1,5 +1,7 @@
 import range from 'lodash/range';
 
+import type { Point } from '@/lib/geometry';
+
 import { faded, FOAM, INK, lit, shaded } from '../drawing/colour';
 import type { Pen } from '../drawing/pen';
 import type { RegionId } from '../geography/gazetteer';
@@ -19,6 +21,8 @@ const ROCK: Record<RegionId, string> = {
   cinderhorn: '#5E5158',
   saltwrack: '#E4CFA4',
 };
+
+export const rockAt = (point: Point) => ROCK[regionAt(point)];
 
 /** How many steps of the shoreline make one facet of rock. */
 const FACET = 4;
@@ -42,7 +46,7 @@ function paintFacet(pen: Pen, top: Line, foot: Line) {
   const facesNorth = end.x < start.x - FACET;
   if (facesNorth) return;
   const light = (end.y - start.y) / (distance(start, end) + 1) + random.spread(0.3);
-  const rock = ROCK[regionAt(start)];
+  const rock = rockAt(start);
   const colour = light > 0.3 ? lit(rock, (light - 0.3) * 0.3) : shaded(rock, (0.3 - light) * 0.36);
   pen.solid([...top, ...reversed(foot)], colour, colour, 0.8);
 

@@ -19,7 +19,7 @@ const BARLEY: Crop = { soil: '#F2E09A', rows: '#D9BF6C', width: 2.4, dashes: [9,
 const PLOUGHED: Crop = { soil: '#C39A63', rows: '#A17848', width: 3.4 };
 const CABBAGES: Crop = { soil: '#B99A62', rows: '#5E9A48', width: 6.5, dashes: [0.1, 9] };
 const BEANS: Crop = { soil: '#A9C860', rows: '#7FAA48', width: 3.4 };
-const FLAX: Crop = { soil: '#B1BE84', rows: '#9188CC', width: 5.5, dashes: [2, 6] };
+const LAVENDER: Crop = { soil: '#D3C4D8', rows: '#A283CF', width: 5.5, dashes: [2, 6] };
 
 const random = randomFor('crops');
 
@@ -28,7 +28,18 @@ export function paintFields(pen: Pen) {
     paintCrop(
       pen,
       plot,
-      random.pick([WHEAT, WHEAT, WHEAT, BARLEY, BARLEY, BEANS, BEANS, PLOUGHED, CABBAGES, FLAX]),
+      random.pick([
+        WHEAT,
+        WHEAT,
+        WHEAT,
+        BARLEY,
+        BARLEY,
+        BEANS,
+        BEANS,
+        PLOUGHED,
+        CABBAGES,
+        LAVENDER,
+      ]),
     );
   }
   for (const edge of PLOTS.flatMap((plot) => segments(closed(plot)))) {

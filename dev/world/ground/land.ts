@@ -1,5 +1,5 @@
 import { faded, INK } from '../drawing/colour';
-import { Pen } from '../drawing/pen';
+import type { Pen } from '../drawing/pen';
 import { polylines } from '../drawing/shapes';
 import { type Glaze, pigment, wash } from '../drawing/wash';
 import type { RegionId } from '../geography/gazetteer';
@@ -9,6 +9,7 @@ import { land, mountains, tarn, toRiver, woods } from '../geography/terrain';
 import { type Field, sampled } from '../maths/field';
 import { ramp } from '../maths/numbers';
 import { noiseFor } from '../maths/random';
+import { paintPaving } from '../places/settle';
 import { paintGrain } from './grain';
 import { paintPatches } from './patches';
 
@@ -74,6 +75,7 @@ export function paintLand(pen: Pen) {
   pen.within(polylines(SHORELINE), () => {
     wash(pen, mixGround);
     paintPatches(pen);
+    paintPaving(pen);
     paintGrain(pen);
     for (const ring of SHORELINE) pen.stroke(ring, '#FFF6CF55', 12);
   });

@@ -31,8 +31,14 @@ const inland = sampled(land, 32);
 const peat = byRegion({ fen: 1 });
 const coral = byRegion({ saltwrack: 1 });
 
-const toEdge: Field = (x, y) => Math.min(x, y, WORLD_SIZE - x, WORLD_SIZE - y);
-const depth: Field = (x, y) => offshore(x, y) * (1 + swell(x, y) * 0.35);
+/** How far inside the map's edge a point is, with the corners well rounded off. */
+const toEdge = sampled((x, y) => {
+  const half = WORLD_SIZE / 2;
+  return half - ((x - half) ** 6 + (y - half) ** 6) ** (1 / 6);
+}, 32);
+
+const depth: Field = (x, y) =>
+  (offshore(x, y) * (1 + swell(x, y) * 0.3)) / Math.sqrt(ramp(toEdge(x, y), 0, 900) + 0.001);
 
 export function paintWater(pen: Pen) {
   wash(pen, (x, y, glaze) => {
@@ -42,7 +48,7 @@ export function paintWater(pen: Pen) {
     glaze(DEEPS, ramp(deep, 110, 520));
     glaze(LAGOON, coral(x, y) * ramp(deep, 330, 0) * 0.6);
     glaze(PEAT_WATER, peat(x, y) * ramp(inland(x, y), -80, 120) * 0.75);
-    glaze(OPEN_SEA, Math.max(ramp(deep, 330, 1100), ramp(toEdge(x, y), 260, 0)));
+    glaze(OPEN_SEA, ramp(deep, 330, 1100));
   });
   paintShelves(pen);
   paintRipples(pen);
@@ -51,7 +57,7 @@ export function paintWater(pen: Pen) {
 
 /** Thin washes with hard edges, which step down as the soundings of a chart do. */
 function paintShelves(pen: Pen) {
-  const shallowerThan = contoursOf((x, y) => -depth(x, y) - 600 * ramp(toEdge(x, y), 220, 0), 16);
+  const shallowerThan = contoursOf((x, y) => -depth(x, y), 16);
   for (const deep of [130, 270, 470]) pen.fill(polylines(shallowerThan(-deep)), '#9FF0E40F');
 }
 

@@ -36,11 +36,11 @@ const SPECIES: Record<RegionId, Drawing[]> = {
     leafy('#9CC452', BIRCH_BARK),
   ],
   russetwood: [
-    leafy('#A8382E'),
-    leafy('#CB4F2B'),
-    leafy('#E2772B'),
-    leafy('#EC9C30'),
-    leafy('#EFC243', BIRCH_BARK),
+    leafy('#AE4632'),
+    leafy('#C95C30'),
+    leafy('#DC7C34'),
+    leafy('#E69E3C'),
+    leafy('#EBC052', BIRCH_BARK),
     leafy('#A3A53F'),
   ],
   fen: [
@@ -73,7 +73,7 @@ const odds: Field = (x, y) => {
 };
 
 export function forests(): Figure[] {
-  return scatter(random, 47, odds).flatMap((foot) => {
+  return scatter(random, 50, odds).flatMap((foot) => {
     const kinds = SPECIES[regionAt(moved(foot, random.spread(130), random.spread(130)))];
     const share = clamp(0.5 + stands(foot.x, foot.y) * 0.4 + random.spread(0.2), 0, 0.99);
     const tree = kinds[Math.floor(share * kinds.length)];

@@ -14,11 +14,11 @@ export function hill(random: Random, turf: string): Drawing {
       -reach,
       0,
       top - reach * 0.46,
-      -height * 0.66,
+      -height * 0.72,
       top,
       -height,
       top + reach * 0.44,
-      -height * 0.68,
+      -height * 0.74,
       reach,
       0,
     ]),
@@ -33,12 +33,18 @@ export function hill(random: Random, turf: string): Drawing {
   return (pen) => {
     pen.fill(
       body,
-      pen.gradient(-height, skirt, [lit(turf, 0.36), turf, faded(turf, 0.8), faded(turf, 0)]),
+      pen.gradient(-height, skirt, [
+        lit(turf, 0.45),
+        lit(turf, 0.2),
+        turf,
+        faded(turf, 0.8),
+        faded(turf, 0),
+      ]),
     );
     pen.within(body, () =>
       pen.fill(
         lee,
-        pen.gradient(-height, skirt, [faded(shade, 0.7), faded(shade, 0.5), faded(shade, 0)]),
+        pen.gradient(-height, skirt, [faded(shade, 0.9), faded(shade, 0.7), faded(shade, 0)]),
       ),
     );
     pen.stroke(hatching, faded(ink, 0.4), 1.4);

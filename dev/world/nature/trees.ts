@@ -3,6 +3,7 @@ import range from 'lodash/range';
 import { faded, lit, mix, shaded, SHADOW, SNOW } from '../drawing/colour';
 import type { Drawing } from '../drawing/figure';
 import { billow, ellipse, repeated } from '../drawing/shapes';
+import { type Line, line, moved } from '../maths/lines';
 import type { Random } from '../maths/random';
 
 const BARK = '#7A5236';
@@ -33,27 +34,34 @@ export function conifer(random: Random, needles: string, snowy = false): Drawing
   };
 }
 
+/** Clumps of leaves of one size, from the farthest to the nearest, inked as one crown. */
+export function foliage(random: Random, middles: Line, size: number, leaf: string): Drawing {
+  const lobes = Math.round(6 + size / 8);
+  const clumps = middles.map(({ x, y }) => ({
+    whole: billow(random, x, y, size, size * 0.8, lobes),
+    sunlit: billow(random, x - size * 0.14, y - size * 0.2, size * 0.8, size * 0.56, lobes),
+    gleam: billow(random, x - size * 0.3, y - size * 0.38, size * 0.42, size * 0.24, lobes - 2),
+  }));
+  const [ink, dark, light] = [inkFor(leaf), mix(leaf, '#4A2430', 0.28), lit(leaf, 0.3)];
+  return (pen) => {
+    for (const { whole } of clumps) pen.stroke(whole, ink, 2.6 + size / 30);
+    for (const { whole, sunlit, gleam } of clumps) {
+      pen.fill(whole, dark);
+      pen.fill(sunlit, leaf);
+      pen.fill(gleam, light);
+    }
+  };
+}
+
 export function broadleaf(random: Random, leaf: string, bark = BARK): Drawing {
-  const [across, down] = [random.between(22, 27), random.between(19, 25)];
-  const middle = -down - 14;
-  const crown = billow(random, 0, middle, across, down, 9);
-  const body = billow(random, -4, middle - 6, across * 0.86, down * 0.76, 8);
-  const gleam = billow(random, -8, middle - 10, across * 0.42, down * 0.34, 6);
-  const leaves = repeated(
-    0,
-    4,
-    1,
-    () => `M${random.spread(15)} ${middle + random.between(-4, 12)}q3 4 7 0`,
+  const clumps = line([0, -50, 12, -39, -12, -38, 14, -27, -14, -26, 0, -31]).map((clump) =>
+    moved(clump, random.spread(4), random.spread(4)),
   );
-  const [ink, dark, light] = [inkFor(leaf), mix(leaf, '#3A2438', 0.3), lit(leaf, 0.32)];
+  const crown = foliage(random, clumps, 14, leaf);
   return (pen) => {
     pen.fill(ellipse(10, -1, 27, 8), SHADOW);
-    pen.solid('M-4.500 1Q-2-6-3-18H3Q2-6 4.500 1Z', bark, ink, 1.4);
-    pen.fill(crown, dark);
-    pen.within(crown, () => pen.fill(body, leaf));
-    pen.fill(gleam, light);
-    pen.stroke(leaves, faded(ink, 0.4), 1.2);
-    pen.stroke(crown, ink, 1.6);
+    pen.solid('M-5 1Q-2-6-3-24H3Q2-6 5 1Z', bark, inkFor(leaf), 1.4);
+    crown(pen);
   };
 }
 
