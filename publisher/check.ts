@@ -1,5 +1,7 @@
 import { basename, join } from 'node:path';
 
+import compact from 'lodash/compact';
+
 import type { Content, Manifest } from '@/lib/schema';
 
 import { buildContent } from './content/build';
@@ -14,7 +16,7 @@ import { packBundle } from './site/bundle';
 import { manifestFor } from './site/manifest';
 import { findLayout } from './source/layout';
 import { openPictures, type Picture } from './source/pictures';
-import { readSettings } from './source/settings';
+import { readSettings, SETTINGS_FILE } from './source/settings';
 import { readTables } from './source/tables';
 import type { SourceRow } from './tables/row';
 
@@ -36,6 +38,8 @@ export interface CheckedSource {
   map: TileSet;
   pictures: Picture[];
   lock: Lock;
+  /** What was read that may lie outside the source's folder. */
+  inputs: string[];
 }
 
 /** Reads a source, which is a folder or one content.json. It writes nothing. */
@@ -73,5 +77,15 @@ export async function check(source: string, options: SourceOptions = {}): Promis
   const bundle = problems.some(isError) ? new Uint8Array() : packBundle(content);
   const manifest = await manifestFor(bundle, map, options.isDraft ? undefined : settings.version);
   warnOfLoops(content, manifest, tables.recipes.rows);
-  return { problems, content, manifest, bundle, map, lock, pictures: [...pictures.used.values()] };
+  const inputs = compact([join(layout.root, layout.settings ?? SETTINGS_FILE), folder, map.path]);
+  return {
+    problems,
+    content,
+    manifest,
+    bundle,
+    map,
+    lock,
+    inputs,
+    pictures: [...pictures.used.values()],
+  };
 }

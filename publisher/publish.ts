@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import sumBy from 'lodash/sumBy';
 
-import type { Content, Manifest } from '@/lib/schema';
+import type { Manifest } from '@/lib/schema';
 
 import { check, type CheckedSource, type SourceOptions } from './check';
 import { isWithin, writeWhole } from './files';
@@ -27,12 +27,8 @@ export interface PublishOptions extends SourceOptions {
   onProgress?: OnProgress;
 }
 
-export interface Release {
-  manifest: Manifest;
+export interface Release extends CheckedSource {
   previous?: Manifest;
-  content: Content;
-  /** Only warnings. */
-  problems: Problem[];
   changes: TableChanges[];
   tiles: TileTally;
   hasNewLock: boolean;
@@ -98,5 +94,5 @@ export async function publish(
   manifest.offlineBytes = offlineBytes(checked, out);
   await writeWhole(join(out, MANIFEST_FILE), `${JSON.stringify(manifest, null, 2)}\n`);
 
-  return { manifest, previous, content, problems, changes, tiles, hasNewLock };
+  return { ...checked, manifest, previous, changes, tiles, hasNewLock };
 }

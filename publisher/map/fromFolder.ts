@@ -1,3 +1,5 @@
+import { resolve } from 'node:path';
+
 import max from 'lodash/max';
 import memoize from 'lodash/memoize';
 import range from 'lodash/range';
@@ -7,7 +9,7 @@ import { countOf } from '@/lib/format';
 import { TILE_SIZE, type MapExtent, type TileAddress } from '@/lib/geometry';
 
 import { quote, Refusal, someOf, type Report } from '../problems';
-import { findReadyTiles, merge, type ReadyTile } from './readyTiles';
+import { findReadyTiles, folderOf, merge, type ReadyTile } from './readyTiles';
 import {
   DENSE_TILE_SIZE,
   extentOf,
@@ -74,6 +76,7 @@ export async function fromFolder(
   const contents = batches.flat().map((tile) => [tilePath(tile), tile.prepare().fingerprint]);
   return {
     extent,
+    path: resolve(root, folderOf(pattern)),
     fingerprint: async () => fingerprintOf(extent, contents),
     addresses: () => batches.flat(),
     batches: () => batches,

@@ -91,6 +91,7 @@ export async function fromImage(path: string, wanted: Partial<MapExtent>): Promi
   const density = format === 'svg' || scale < 1 ? 2 : 1;
   return {
     extent,
+    path,
     fingerprint: async () => fingerprintOf(extent, await hashFile(path)),
     addresses: () => allAddresses(extent),
     batches: () => pyramid(path, extent, density),

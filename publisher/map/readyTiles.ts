@@ -26,8 +26,12 @@ export interface ReadyTile extends TileAddress {
   drawing(side: number): Drawing;
 }
 
+/** The part of a pattern before its first variable name. */
+export const folderOf = (pattern: string) =>
+  pattern.slice(0, pattern.lastIndexOf('/', pattern.indexOf('{')) + 1);
+
 function findFiles(root: string, pattern: string) {
-  const folder = pattern.slice(0, pattern.lastIndexOf('/', pattern.indexOf('{')) + 1);
+  const folder = folderOf(pattern);
   const shape = new RegExp(`^${escapeRegExp(pattern).replace(/\\{([zxy])\\}/g, '(?<$1>\\d+)')}$`);
   return filesUnder(resolve(root, folder)).flatMap((name) => {
     const { z, x, y } = shape.exec(folder + name)?.groups ?? {};

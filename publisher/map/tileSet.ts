@@ -18,6 +18,8 @@ export interface Tile extends TileAddress {
 /** A map, whatever it is made from. Nothing is decoded until its tiles are asked for. */
 export interface TileSet {
   extent: MapExtent;
+  /** The file or folder that it is read from. */
+  path?: string;
   /** Changes whenever a tile would. */
   fingerprint(): Promise<string>;
   /** Where it has tiles. */

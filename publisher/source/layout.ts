@@ -56,8 +56,12 @@ function findTables(root: string, names: string[], report: Report): Layout['tabl
   return tables;
 }
 
-export function findLayout(source: string, report: Report): Layout {
+export function refuseIfAbsent(source: string) {
   if (!existsSync(source)) throw new Refusal(`There is no file or folder ${source}.`);
+}
+
+export function findLayout(source: string, report: Report): Layout {
+  refuseIfAbsent(source);
   const root = rootOf(source);
   const names = namesIn(root);
   const named = (...wanted: string[]) => names.find((name) => wanted.includes(name.toLowerCase()));

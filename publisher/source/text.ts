@@ -16,7 +16,7 @@ export function readText(root: string, file: string, report: Report): string | u
   }
   const bytes = readFileSync(path);
   try {
-    return utf8.decode(bytes).replace(/\r+\n?/g, '\n');
+    return utf8.decode(bytes).replace(/\r+\n|\r/g, '\n');
   } catch {
     report('error', { file }, 'This is not UTF-8 text. Save it as UTF-8 ("CSV UTF-8" in Excel).');
     return undefined;
