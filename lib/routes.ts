@@ -11,8 +11,9 @@ export interface MapRequest {
   entry?: string;
   /** Where these entries can be gathered, with whatever drops them. */
   gather?: string[];
-  /** What is not yet found in this category; with `region`, only there ('' is "no region"). */
+  /** What is not yet found in this category. */
   missing?: string;
+  /** Narrows `entry` or `missing`. An empty one is "no region". */
   region?: string;
   /** The sources of all that the craft plan lacks. */
   plan?: boolean;

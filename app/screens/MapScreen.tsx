@@ -1,9 +1,64 @@
-import { Screen, ScreenHeader } from '@/components/ui';
+import { View } from 'react-native';
+
+import { FocusBar } from '@/components/map/controls/FocusBar';
+import { SideButtons } from '@/components/map/controls/SideButtons';
+import { StepsTray } from '@/components/map/controls/StepsTray';
+import { TopControls } from '@/components/map/controls/TopControls';
+import { useControlInsets } from '@/components/map/controls/useControlInsets';
+import { GatherTray } from '@/components/map/gather/GatherTray';
+import { MapSheets } from '@/components/map/MapSheets';
+import { PlayerMap } from '@/components/map/PlayerMap';
+import { useMapRoute } from '@/components/map/useMapRoute';
+import { useMapStage } from '@/components/map/useMapStage';
+import { useMapTouches } from '@/components/map/useMapTouches';
+import { useRequestedView } from '@/components/map/useRequestedView';
+import { layout } from '@/components/ui';
+import { useMapFocus } from '@/hooks/useMapFocus';
 
 export function MapScreen() {
+  const { request, ask, goBack, underAnotherMap } = useMapRoute();
+  const focus = useMapFocus(request);
+  const controls = useControlInsets({
+    focusBar: Boolean(focus),
+    tray: Boolean(request.plan ?? request.steps),
+  });
+  const { map, overlay, marker, ownPin, insets, actions: stage } = useMapStage(request, controls);
+  const view = useRequestedView(map, request, focus?.ownPins ?? focus?.markers ?? [], controls);
+  const moving = overlay?.kind === 'ownPin' && overlay.mode === 'move' ? overlay : undefined;
+  const touches = useMapTouches(stage, moving);
+
   return (
-    <Screen>
-      <ScreenHeader title="Map" />
-    </Screen>
+    <View style={layout.fill}>
+      {!underAnotherMap && (
+        <PlayerMap
+          ref={map}
+          insets={insets}
+          firstView={view.firstView}
+          focused={focus?.markers}
+          ownPinsFocused={request.pins}
+          selectedId={(marker ?? ownPin)?.id}
+          bare={Boolean(moving)}
+          onSettle={(camera) => {
+            stage.land();
+            view.rest(camera);
+          }}
+          {...touches}
+        />
+      )}
+      <SideButtons map={map} bottom={controls.bottom} onDropPin={touches.onLongPress} />
+      {request.plan && <GatherTray onGo={stage.flyToNearest} />}
+      {request.steps && <StepsTray onGo={stage.flyToNearest} />}
+      <TopControls
+        searching={overlay?.kind === 'search'}
+        moving={moving}
+        showingSteps={Boolean(request.steps)}
+        stage={stage}
+        onAsk={ask}
+        onBack={goBack}
+      >
+        {focus && <FocusBar focus={focus} request={request} onClear={() => ask({})} />}
+      </TopControls>
+      <MapSheets overlay={overlay} marker={marker} ownPin={ownPin} stage={stage} />
+    </View>
   );
 }

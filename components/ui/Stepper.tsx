@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { corner, fade, TOUCH_TARGET } from '@/constants/metrics';
-import { face } from '@/constants/type';
 
 import { Icon, type IconName } from './Icon';
-import { Input } from './Input';
+import { NumberField } from './NumberField';
 import { useSurface, type Surface } from './surfaces';
 
 interface Props {
@@ -23,7 +22,6 @@ interface Props {
 const REPEAT_MS = 70;
 /** After this many repeats, a held button moves by tens. */
 const HURRY_AFTER = 20;
-const DIGIT_WIDTH = 11;
 
 /** A whole number that can be stepped, held or typed. */
 export function Stepper({
@@ -34,32 +32,11 @@ export function Stepper({
   max = 999,
   surface = 'raised',
 }: Props) {
-  // What is being typed may be empty or out of range; the value never is.
-  const [draft, setDraft] = useState<string>();
-  const shown = draft ?? String(value);
-  const settle = (wanted: number) => onChange(clamp(Math.round(wanted) || 0, min, max));
-  const step = (by: number) => {
-    setDraft(undefined);
-    settle(value + by);
-  };
+  const step = (by: number) => onChange(clamp(value + by, min, max));
   return (
     <View style={[styles.stepper, useSurface(surface)]}>
       <StepButton icon="remove" label="Decrease" spent={value <= min} onStep={(by) => step(-by)} />
-      <Input
-        aria-label={label}
-        value={shown}
-        onChangeText={(text) => {
-          setDraft(text);
-          settle(parseFloat(text));
-        }}
-        onBlur={() => setDraft(undefined)}
-        onSubmitEditing={() => setDraft(undefined)}
-        inputMode="numeric"
-        enterKeyHint="done"
-        selectTextOnFocus
-        maxLength={String(max).length + 1}
-        style={[styles.number, { width: Math.max(TOUCH_TARGET, shown.length * DIGIT_WIDTH) }]}
-      />
+      <NumberField label={label} value={value} onChange={onChange} min={min} max={max} />
       <StepButton icon="add" label="Increase" spent={value >= max} onStep={step} />
     </View>
   );
@@ -106,7 +83,6 @@ function StepButton({ icon, label, spent, onStep }: StepButtonProps) {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: corner.pill },
-  number: { fontFamily: face.heavy, textAlign: 'center' },
   button: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

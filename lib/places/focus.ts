@@ -24,6 +24,9 @@ const sourcesOf = (catalog: Catalog, entryIds: readonly string[]) => [
   ...new Set(entryIds.flatMap(catalog.sourcesOf)),
 ];
 
+const within = (region: string | undefined, markers: readonly Marker[]) =>
+  region === undefined ? markers : markers.filter((marker) => (marker.region ?? '') === region);
+
 function namedAfterMarkers(markers: readonly Marker[]): Focus {
   const name = markers[0]?.name;
   const alike = name && markers.every((marker) => marker.name === name);
@@ -36,10 +39,9 @@ function notYetFound(
   region: string | undefined,
   { isFound }: Progress,
 ): Focus {
-  const markers = catalog
-    .markersIn(categoryId)
-    .filter((marker) => region === undefined || (marker.region ?? '') === region)
-    .filter(({ id, collectible }) => collectible && !isFound(id));
+  const markers = within(region, catalog.markersIn(categoryId)).filter(
+    ({ id, collectible }) => collectible && !isFound(id),
+  );
   const { name } = catalog.markerCategory(categoryId);
   return { label: region ? `${name} left in ${region}` : `${name} left to find`, markers };
 }
@@ -53,7 +55,10 @@ function lookUp(catalog: Catalog, request: MapRequest, progress: Progress): Focu
     return { label: catalog.quest(quest)?.name ?? '', markers: questMarkers(catalog, quest) };
   }
   if (entry !== undefined) {
-    return { label: catalog.entry(entry)?.name ?? '', markers: catalog.markersOf(entry) };
+    return {
+      label: catalog.entry(entry)?.name ?? '',
+      markers: within(region, catalog.markersOf(entry)),
+    };
   }
   if (gather) return { label: 'Where to gather', markers: sourcesOf(catalog, gather) };
   if (plan) {

@@ -1,0 +1,70 @@
+import { Chip, ChipRow, Glyph, useTheme } from '@/components/ui';
+import { CONTRAST, readableOn } from '@/constants/colour';
+import { iconSize } from '@/constants/metrics';
+import { useMapCategories } from '@/hooks/useMapCategories';
+import { useNextSteps } from '@/hooks/useQuests';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ColouredCategory } from '@/lib/catalog';
+import { changeSettings, selectSettings, toggleCategory } from '@/store/settings';
+
+interface Props {
+  showingSteps: boolean;
+  onSteps: () => void;
+  onCategories: () => void;
+}
+
+export function FilterChips({ showingSteps, onSteps, onCategories }: Props) {
+  const dispatch = useAppDispatch();
+  const hideFound = useAppSelector((state) => selectSettings(state).hideFound);
+  const { categories, isShown, shownCount } = useMapCategories();
+  const hasSteps = useNextSteps().length > 0;
+  const share = `${shownCount} of ${categories.length}`;
+  return (
+    <ChipRow>
+      <Chip
+        filled
+        surface="floating"
+        icon="options"
+        label={share}
+        aria-label={`Filter categories, ${share} shown`}
+        onPress={onCategories}
+      />
+      {(hasSteps || showingSteps) && (
+        <Chip
+          surface="floating"
+          icon="footsteps"
+          label="Next steps"
+          checked={showingSteps}
+          onPress={onSteps}
+        />
+      )}
+      <Chip
+        surface="floating"
+        icon="eye-off-outline"
+        label="Hide found"
+        checked={hideFound}
+        onPress={() => dispatch(changeSettings({ hideFound: !hideFound }))}
+      />
+      {categories.map((category) => (
+        <CategoryChip key={category.id} category={category} shown={isShown(category.id)} />
+      ))}
+    </ChipRow>
+  );
+}
+
+function CategoryChip({ category, shown }: { category: ColouredCategory; shown: boolean }) {
+  const dispatch = useAppDispatch();
+  const { colours } = useTheme();
+  const hue = shown ? readableOn(category.colour, colours.card, CONTRAST.graphic) : colours.muted;
+  return (
+    <Chip
+      surface="floating"
+      label={category.name}
+      leading={<Glyph name={category.icon} size={iconSize.sm} colour={hue} />}
+      checked={shown}
+      filled={false}
+      struck={!shown}
+      onPress={() => dispatch(toggleCategory(category.id))}
+    />
+  );
+}

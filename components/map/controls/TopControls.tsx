@@ -1,0 +1,103 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout, RoundButton, SearchField, useBackButton, useTheme } from '@/components/ui';
+import { withAlpha } from '@/constants/colour';
+import { space } from '@/constants/metrics';
+import type { MapRequest } from '@/lib/routes';
+
+import type { OwnPinOverlay } from '../overlay';
+import { MovePrompt } from '../ownPins/MovePrompt';
+import { SearchResults } from '../search/SearchResults';
+import type { StageActions } from '../useMapStage';
+import { AllHiddenBanner } from './AllHiddenBanner';
+import { FilterChips } from './FilterChips';
+
+interface Props {
+  searching: boolean;
+  moving: OwnPinOverlay | undefined;
+  showingSteps: boolean;
+  stage: StageActions;
+  onAsk: (request: MapRequest) => void;
+  onBack: (() => void) | undefined;
+  /** The focus bar. */
+  children: ReactNode;
+}
+
+/** What floats over the top of the map. Touches between the controls reach the map. */
+export function TopControls({
+  searching,
+  moving,
+  showingSteps,
+  stage,
+  onAsk,
+  onBack,
+  children,
+}: Props) {
+  const { top } = useSafeAreaInsets();
+  const [text, setText] = useState('');
+  if (text && !searching) setText('');
+  useBackButton(searching, stage.close);
+  const search = () => searching || stage.show({ kind: 'search' });
+
+  return (
+    <View style={[StyleSheet.absoluteFill, layout.seeThrough]}>
+      <StatusBarVeil height={top} />
+      <View style={[layout.fill, layout.column, layout.seeThrough, { paddingTop: top + space.sm }]}>
+        {moving && <MovePrompt onCancel={() => stage.show({ ...moving, mode: 'view' })} />}
+        <View style={[styles.searchLine, layout.row, layout.seeThrough, moving && styles.away]}>
+          {onBack && <RoundButton icon="chevron-back" label="Back" onPress={onBack} />}
+          <SearchField
+            label="Search the map"
+            surface="floating"
+            value={text}
+            onFocus={search}
+            onChange={(typed) => {
+              search();
+              setText(typed);
+            }}
+            style={layout.fill}
+          />
+          <RoundButton
+            icon="settings-outline"
+            label="Map Settings"
+            onPress={() => stage.show({ kind: 'settings' })}
+          />
+        </View>
+        {text !== '' && <SearchResults text={text} stage={stage} onAsk={onAsk} />}
+        <View style={[layout.seeThrough, (text !== '' || moving) && styles.away]}>
+          <FilterChips
+            showingSteps={showingSteps}
+            onSteps={() => onAsk(showingSteps ? {} : { steps: true })}
+            onCategories={() => stage.show({ kind: 'categories' })}
+          />
+          <View style={[styles.notices, layout.seeThrough]}>
+            {children}
+            <AllHiddenBanner />
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Lets the clock and the battery read over any part of the map. */
+function StatusBarVeil({ height }: { height: number }) {
+  const [backdrop] = useTheme().colours.backdrop;
+  const veil = (alpha: number) => withAlpha(backdrop, alpha);
+  return (
+    <LinearGradient
+      colors={[veil(0.85), veil(0.6), veil(0)]}
+      style={[styles.veil, { height: height * 1.6 }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  veil: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  searchLine: { paddingHorizontal: space.lg },
+  notices: { gap: space.xs, marginTop: -space.xs, paddingHorizontal: space.lg },
+  away: { display: 'none' },
+});

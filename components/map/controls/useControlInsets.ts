@@ -1,0 +1,17 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTabBarCover } from '@/components/ui';
+import { CONTROL_HEIGHT, space, TOUCH_TARGET } from '@/constants/metrics';
+import type { Insets } from '@/map/types';
+
+import { TRAY_HEIGHT } from './Tray';
+
+const CHIP_LINE = TOUCH_TARGET + space.xs;
+
+/** How much of the map the controls cover. Not measured, as a new focus is fitted before its bar shows. */
+export function useControlInsets({ focusBar, tray }: { focusBar: boolean; tray: boolean }): Insets {
+  const searchLine = useSafeAreaInsets().top + space.sm + CONTROL_HEIGHT;
+  const top = searchLine + CHIP_LINE * (focusBar ? 2 : 1);
+  const bottom = useTabBarCover() + (tray ? TRAY_HEIGHT : 0);
+  return { top, bottom, left: 0, right: 0 };
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { RoundButton, TextField } from '@/components/ui';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectMarkerNote, setMarkerNote } from '@/store/pins';
+import { TEXT_LIMITS } from '@/store/schema';
+
+/** The player's private note, saved as it is typed. */
+export function MarkerNote({ markerId, writing }: { markerId: string; writing: boolean }) {
+  const dispatch = useAppDispatch();
+  const saved = useAppSelector((state) => selectMarkerNote(state, markerId));
+  const [typed, setTyped] = useState<string>();
+  if (!writing && !saved && typed === undefined) return null;
+  return (
+    <TextField
+      multiline
+      label="My note"
+      placeholder="Only you can see this"
+      autoFocus={writing}
+      maxLength={TEXT_LIMITS.note}
+      value={typed ?? saved}
+      onChangeText={(text) => {
+        setTyped(text);
+        dispatch(setMarkerNote(markerId, text));
+      }}
+    />
+  );
+}
+
+export function AddNoteButton({ markerId, onPress }: { markerId: string; onPress: () => void }) {
+  const hasNote = useAppSelector((state) => selectMarkerNote(state, markerId) !== '');
+  if (hasNote) return null;
+  return (
+    <RoundButton
+      kind="bare"
+      tone="muted"
+      icon="create-outline"
+      label="Add a note"
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, layout, Picture, Sheet, Text, useLastDefined, Well } from '@/components/ui';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useOpen } from '@/hooks/useOpen';
+import { formatPoint } from '@/lib/format';
+import type { Marker } from '@/lib/schema';
+
+import { PickUps } from '../gather/PickUps';
+import type { MarkerOverlay } from '../overlay';
+import type { StageActions } from '../useMapStage';
+import { FoundToggle } from './FoundToggle';
+import { EntryPreview, MarkerMentions } from './MarkerLinks';
+import { AddNoteButton, MarkerNote } from './MarkerNote';
+import { Namesakes } from './Namesakes';
+
+interface Props {
+  marker: Marker | undefined;
+  arrival: MarkerOverlay | undefined;
+  stage: StageActions;
+}
+
+/** Rises over a map that stays usable, and swaps in place when another pin is tapped. */
+export function MarkerSheet({ marker: selected, arrival: latest, stage }: Props) {
+  const catalog = useCatalog();
+  const open = useOpen();
+  const marker = useLastDefined(selected);
+  const arrival = useLastDefined(latest);
+  const [noting, setNoting] = useState<MarkerOverlay>();
+  if (!marker || !arrival) return null;
+
+  const { stack, walked = [] } = arrival;
+  const category = catalog.markerCategory(marker.categoryId);
+  const entry = catalog.entry(marker.entryId);
+  const walk = [...walked, marker];
+  const footer = (marker.collectible || entry) && (
+    <View style={layout.row}>
+      {marker.collectible && <FoundToggle markerId={marker.id} />}
+      {entry && (
+        <Button
+          label="Open entry"
+          trailingIcon="arrow-forward"
+          onPress={() => open({ name: 'Entry', params: { id: entry.id } })}
+          style={layout.grow}
+        />
+      )}
+    </View>
+  );
+  return (
+    <Sheet
+      open={Boolean(selected)}
+      modal={false}
+      maxCover={0.6}
+      contentKey={marker.id}
+      eyebrow={category.name}
+      title={marker.name}
+      detail={[marker.region, formatPoint(marker)].filter(Boolean).join('  —  ')}
+      leading={<Well glyph={category.icon} colour={category.colour} size="lg" />}
+      action={
+        noting !== arrival && (
+          <AddNoteButton markerId={marker.id} onPress={() => setNoting(arrival)} />
+        )
+      }
+      footer={footer}
+      onHeight={stage.setSheetHeight}
+      onClose={() => stage.show(stack && { kind: 'stack', ids: stack })}
+    >
+      <MarkerNote markerId={marker.id} writing={noting === arrival} />
+      <PickUps marker={marker} />
+      {marker.description !== '' && <Text tone="muted">{marker.description}</Text>}
+      <Namesakes
+        name={marker.name}
+        walk={walk}
+        onNext={({ id }) => stage.flyTo({ kind: 'marker', id, walked: walk })}
+      />
+      {entry && <EntryPreview entry={entry} />}
+      {marker.imageKey ? (
+        <Picture imageKey={marker.imageKey} label={marker.name} shape={2} />
+      ) : null}
+      <MarkerMentions markerId={marker.id} />
+    </Sheet>
+  );
+}

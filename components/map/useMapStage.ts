@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useCatalog } from '@/hooks/useCatalog';
+import { useFoundMarks } from '@/hooks/useFound';
+import { useAppSelector } from '@/hooks/useStore';
+import { nearestWorthVisiting } from '@/lib/places/nearest';
+import type { MapRequest } from '@/lib/routes';
+import type { Marker } from '@/lib/schema';
+import type { Insets, WorldMapHandle } from '@/map/types';
+import { selectPins } from '@/store/pins';
+
+import { isSelection, type Overlay, type Selection } from './overlay';
+
+/** Where a search hit or a lone focused marker is shown. */
+export const CLOSE_UP_ZOOM = 4;
+
+/** What lies over the map, and a camera that keeps the selected pin clear of it. */
+export function useMapStage(request: MapRequest, controls: Insets) {
+  const catalog = useCatalog();
+  const found = useFoundMarks();
+  const ownPins = useAppSelector(selectPins);
+  const map = useRef<WorldMapHandle>(null);
+  const flight = useRef<{ zoom?: number }>(undefined);
+  const [overlay, setOverlay] = useState<Overlay>();
+  const [sheetHeight, setSheetHeight] = useState(0);
+
+  // A new request starts on a clear map.
+  const [staged, setStaged] = useState(request);
+  if (staged !== request) {
+    setStaged(request);
+    setOverlay(undefined);
+  }
+
+  const selection = isSelection(overlay) ? overlay : undefined;
+  const marker = selection?.kind === 'marker' ? catalog.marker(selection.id) : undefined;
+  const ownPin = ownPins.find(({ id }) => selection?.kind === 'ownPin' && id === selection.id);
+  const selected = marker ?? ownPin;
+  // An update or another playthrough can take away what was selected.
+  if (selection && !selected) setOverlay(undefined);
+  if (!selected && sheetHeight > 0) setSheetHeight(0);
+
+  const insets = { ...controls, bottom: Math.max(controls.bottom, sheetHeight) };
+
+  // Runs again once the sheet has been measured, which is a moment after the selection.
+  const keepInSight = useEffectEvent(() => {
+    if (!selected) return;
+    if (flight.current) map.current?.flyTo(selected, flight.current.zoom, insets);
+    else map.current?.reveal(selected, insets);
+  });
+  useEffect(() => keepInSight(), [selection, sheetHeight]);
+
+  const show = (next?: Overlay) => {
+    if (next?.kind !== 'search') Keyboard.dismiss();
+    flight.current = undefined;
+    setOverlay(next);
+  };
+  const flyTo = (next: Selection, zoom?: number) => {
+    show(next);
+    flight.current = { zoom };
+  };
+  const actions = {
+    show,
+    close: () => show(),
+    flyTo,
+    flyToNearest(markers: readonly Marker[]) {
+      const goal = map.current && nearestWorthVisiting(markers, map.current.camera(), found.has);
+      if (goal) flyTo({ kind: 'marker', id: goal.id }, CLOSE_UP_ZOOM);
+    },
+    land: () => void (flight.current = undefined),
+    setSheetHeight,
+  };
+  return { map, overlay, marker, ownPin, insets, actions };
+}
+
+export type StageActions = ReturnType<typeof useMapStage>['actions'];
