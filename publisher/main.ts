@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import { InvalidArgumentError, program } from 'commander';
 
-import { version } from '@/package.json';
+import { version } from '../package.json';
 
 import { check, type SourceOptions } from './check';
 import { init } from './init/init';

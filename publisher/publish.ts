@@ -9,7 +9,7 @@ import { check, type CheckedSource, type SourceOptions } from './check';
 import { isWithin, writeWhole } from './files';
 import { saveLock } from './ids/lock';
 import { tilePath } from './map/tileSet';
-import { describeProblems, isError, Refusal, type Problem } from './problems';
+import { describeProblems, isError, Refusal } from './problems';
 import { compare, dropsIds, type TableChanges } from './site/changes';
 import { MANIFEST_FILE, succeeding } from './site/manifest';
 import { picturePath, writePictures } from './site/pictures';
