@@ -5,6 +5,8 @@ import attempt from 'lodash/attempt';
 
 import { type Handover, JSON_TYPE } from './handover.types';
 
+let picking = false;
+
 export const handover: Handover = {
   async shareJson(name, text) {
     // On Android the other app may read the file after the sheet closes, so it stays until the next.
@@ -17,8 +19,12 @@ export const handover: Handover = {
   },
 
   async pick(read) {
+    // A double tap must not ask for a second picker, which the system answers with an error.
+    if (picking) return undefined;
+    picking = true;
     // Any type, since mail and chat apps often relabel a JSON file.
-    const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
+    const picked = getDocumentAsync({ copyToCacheDirectory: true });
+    const [asset] = (await picked.finally(() => (picking = false))).assets ?? [];
     if (!asset) return undefined;
     const copy = new File(asset.uri);
     try {

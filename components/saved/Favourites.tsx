@@ -91,7 +91,7 @@ function NoFavourites() {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: space.sm },
+  line: { flexDirection: 'row', gap: space.md },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

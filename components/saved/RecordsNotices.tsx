@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Appear, Button, Card, Icon, layout, Text } from '@/components/ui';
+import { Appear, Button, Card, Icon, layout, Text, useTheme } from '@/components/ui';
 import { space } from '@/constants/metrics';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
@@ -35,13 +35,14 @@ export function RecordsNotices() {
 type NoticeProps = (typeof NOTICES)[Trouble] & { onRetry?: () => void; onDismiss: () => void };
 
 function Notice({ message, detail, canRetry, onRetry, onDismiss }: NoticeProps) {
+  const { shadows } = useTheme();
   const { top } = useSafeAreaInsets();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
   return (
     <Appear style={[styles.place, layout.column, layout.seeThrough, { top }]}>
-      <Card role="alert" surface="floating" style={styles.card}>
+      <Card role="alert" style={[styles.card, { boxShadow: shadows.high }]}>
         <View style={styles.news}>
           <Icon name="warning" tone="danger" />
           <View style={layout.fill}>

@@ -17,9 +17,9 @@ export function SavedBanners() {
       {gone > 0 && (
         <Banner
           icon="archive"
-          tone="warning"
+          tone="star"
           message={`${gone} saved items no longer in the game data.`}
-          detail="They are kept, and return if an update brings them back."
+          detail="Kept, in case an update brings them back."
         />
       )}
     </>

@@ -5,12 +5,12 @@ import { Card, SectionTitle } from '@/components/ui';
 import { space } from '@/constants/metrics';
 
 export function Sections(props: Omit<ViewProps, 'style'>) {
-  return <View style={styles.sections} {...props} />;
+  return <View style={styles.spaced} {...props} />;
 }
 
 export function Section({ title, children }: { title?: string; children: ReactNode }) {
   return (
-    <View style={styles.section}>
+    <View style={styles.spaced}>
       {title !== undefined && <SectionTitle title={title} style={styles.title} />}
       {children}
     </View>
@@ -23,8 +23,7 @@ export function RowGroup({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: space.md },
-  section: { gap: space.sm },
-  title: { marginTop: space.sm },
+  spaced: { gap: space.md },
+  title: { marginTop: space.sm, marginBottom: -space.xs },
   group: { paddingVertical: space.sm },
 });

@@ -10,5 +10,6 @@ export function describeHoldings({ found, objectives, pins, markerNotes, planIte
     markerNotes && countOf(markerNotes, 'note'),
     planItems && countOf(planItems, 'planned item'),
   ];
-  return parts.filter(Boolean).join(' · ') || 'Nothing yet';
+  // A line never breaks between a number and its noun.
+  return parts.filter(Boolean).join(' · ').replace(/(\d) /g, '$1\u00A0') || 'Nothing yet';
 }

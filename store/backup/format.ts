@@ -13,7 +13,12 @@ import {
 export const BACKUP_HEADER = { app: 'Wildmark', format: 1 } as const;
 
 const id = z.string().min(1);
-const moment = z.iso.datetime({ offset: true }).refine((text) => isDate(Date.parse(text)));
+const NOT_A_DATE = 'Expected a date such as 2027-01-07T12:00:00Z';
+const moment = z
+  .string()
+  .overwrite((text) => text.replace(' ', 'T'))
+  .check(z.iso.datetime({ offset: true, error: NOT_A_DATE }))
+  .refine((text) => isDate(Date.parse(text)), NOT_A_DATE);
 
 const playthroughSchema = z.object({
   id: playthroughIdSchema,
@@ -42,7 +47,10 @@ export const backupSchema = z.object({
   playthroughs: z
     .array(playthroughSchema)
     .min(1)
-    .refine((all) => new Set(all.map((playthrough) => playthrough.id)).size === all.length),
+    .refine(
+      (all) => new Set(all.map((playthrough) => playthrough.id)).size === all.length,
+      'Two have the same id',
+    ),
 });
 
 export type Backup = z.infer<typeof backupSchema>;

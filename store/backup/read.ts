@@ -15,7 +15,7 @@ const REFUSALS = {
   empty: 'This file is empty.',
   foreign: 'This file is not a Wildmark backup.',
   encoding: 'This backup was saved in another text encoding. Save it as UTF-8 and try again.',
-  broken: 'This backup is cut short or damaged.',
+  broken: 'This backup is cut short or damaged: it is no longer valid JSON.',
   newer: 'This backup was made by a newer Wildmark. Update the app to import it.',
 };
 
@@ -43,7 +43,8 @@ function parseBackup(text: string): Reading {
 
   const { data: backup, error } = backupSchema.safeParse(json);
   if (backup) return { backup };
-  return { refusal: `This backup is damaged at ${z.core.toDotPath(error.issues[0]?.path ?? [])}.` };
+  const { path = [], message = '' } = error.issues[0] ?? {};
+  return { refusal: `This backup is damaged at ${z.core.toDotPath(path)}. ${message}.` };
 }
 
 /** The whole backup in a file, or else why not, in the words that the player reads. */

@@ -7,6 +7,7 @@ import { GameData } from '@/components/gameData/GameData';
 import { Banner, Card, Row, Text, useTheme, Well } from '@/components/ui';
 import { space, wellSize } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
+import { NAMED_HUES } from '@/lib/palette';
 
 import { RowGroup, Section } from '../Section';
 import { CreditsSheet } from './CreditsSheet';
@@ -26,7 +27,7 @@ export function About() {
           </Text>
         </Row>
         <Row
-          leading={<Well glyph="heart" />}
+          leading={<Well glyph="heart" colour={NAMED_HUES.Plum} />}
           title="Credits"
           onPress={() => setCreditsOpen(true)}
         />

@@ -1,36 +1,34 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 
-import { Banner, Row, Well } from '@/components/ui';
-import { iconSize, space } from '@/constants/metrics';
+import { Button, Row, Sheet, Text, useTheme, Well } from '@/components/ui';
+import { NAMED_HUES } from '@/lib/palette';
 
 import { ImportSheet } from './ImportSheet';
 import { useBackup } from './useBackup';
 
-const WORKING = { chevron: false, trailing: <ActivityIndicator aria-hidden size={iconSize.sm} /> };
-
 export function BackupRows() {
-  const { busy, problem, chosen, lastImport, exportFile, chooseFile, closePreview, restore } =
-    useBackup();
-  useEffect(() => {
-    if (problem) AccessibilityInfo.announceForAccessibility(`${problem.message} ${problem.detail}`);
-  }, [problem]);
+  const { colours } = useTheme();
+  const { busy, sheet, lastImport, exportFile, chooseFile, closeSheet, restore } = useBackup();
+  const { open, backup, problem } = sheet;
+  const working = {
+    chevron: false,
+    trailing: <ActivityIndicator aria-hidden color={colours.accent} />,
+  };
   return (
     <>
       <Row
-        leading={<Well glyph="tray-arrow-up" />}
+        leading={<Well glyph="tray-arrow-up" colour={NAMED_HUES.Blue} />}
         title="Export backup"
         detail="Everything, in one file to keep."
         onPress={() => busy ?? exportFile()}
-        {...(busy === 'export' && WORKING)}
+        {...(busy === 'export' && working)}
       />
       <Row
-        leading={<Well glyph="tray-arrow-down" />}
+        leading={<Well glyph="tray-arrow-down" colour={NAMED_HUES.Teal} />}
         title="Import backup"
         detail="You see what is inside first."
         onPress={() => busy ?? chooseFile()}
-        {...(busy === 'choose' && WORKING)}
+        {...(busy === 'choose' && working)}
       />
       {lastImport && (
         <Row
@@ -41,20 +39,27 @@ export function BackupRows() {
           onPress={lastImport.undo}
         />
       )}
-      {problem && <Banner icon="alert-circle" tone="danger" {...problem} style={styles.problem} />}
-      {chosen && (
+      {backup && (
         <ImportSheet
-          open={chosen.previewing}
-          backup={chosen.backup}
+          open={open}
+          backup={backup}
           busy={busy === 'merge' || busy === 'replace' ? busy : undefined}
-          onRestore={(way) => restore(chosen.backup, way)}
-          onClose={closePreview}
+          onRestore={(way) => restore(backup, way)}
+          onClose={closeSheet}
         />
+      )}
+      {problem && (
+        <Sheet
+          open={open}
+          leading={<Well glyph="file-alert" colour={colours.danger} />}
+          eyebrow={problem.fileName}
+          title={problem.title}
+          footer={<Button kind="tinted" label="OK" onPress={closeSheet} />}
+          onClose={closeSheet}
+        >
+          <Text role="alert">{problem.detail}</Text>
+        </Sheet>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  problem: { marginVertical: space.sm },
-});

@@ -4,6 +4,7 @@ import { Banner, Button, layout, Row, Sheet, Text, useTheme, Well } from '@/comp
 import { useCatalog } from '@/hooks/useCatalog';
 import { useAppSelector } from '@/hooks/useStore';
 import { countOf, formatDate } from '@/lib/format';
+import { NAMED_HUES } from '@/lib/palette';
 import type { Backup, PlaythroughBackup } from '@/store/backup/format';
 import { type RestoreWay, selectHasProgress } from '@/store/backup/restore';
 import type { Holdings } from '@/store/playthroughs';
@@ -79,7 +80,7 @@ export function ImportSheet({ open, backup, busy, onRestore, onClose }: Props) {
         {backup.playthroughs.map((playthrough) => (
           <Row
             key={playthrough.id}
-            leading={<Well glyph="cards" />}
+            leading={<Well glyph="cards" colour={NAMED_HUES.Violet} />}
             title={playthrough.name}
             detail={describeHoldings(holdingsOf(playthrough))}
             lines={3}

@@ -21,7 +21,13 @@ const WHY_NOT_SAVED: Partial<Record<Trouble, string>> = {
   newerFormat: 'This device holds progress from a newer Wildmark. Update the app first.',
 };
 
-const notImported = (why: string) => ({ message: 'Nothing was imported.', detail: why });
+interface Problem {
+  title: string;
+  detail: string;
+  fileName?: string;
+}
+
+const NOT_IMPORTED = 'Nothing was imported';
 
 /** Lets a spinner appear before work that holds the thread. */
 const painted = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
@@ -33,12 +39,16 @@ export function useBackup() {
   const { game } = useCatalog();
   const { trouble } = useAppSelector(selectHealth);
   const [busy, setBusy] = useState<Step>();
-  const [problem, setProblem] = useState<{ message: string; detail: string }>();
-  const [chosen, setChosen] = useState<{ backup: Backup; previewing: boolean }>();
+  // A sheet keeps what it shows while it slides away.
+  const [sheet, setSheet] = useState<{ open: boolean; backup?: Backup; problem?: Problem }>({
+    open: false,
+  });
   const [lastImport, setLastImport] = useState<{ undo: Undo }>();
 
+  const showProblem = (problem: Problem) => setSheet({ open: true, problem });
+  const closeSheet = () => setSheet((shown) => ({ ...shown, open: false }));
+
   function run(step: Step, work: () => Promise<void>) {
-    setProblem(undefined);
     setBusy(step);
     return painted()
       .then(work)
@@ -49,15 +59,15 @@ export function useBackup() {
     run('export', async () => {
       const { name, text } = await dispatch(writeBackup(game.name));
       if (trouble === 'notLoaded' || trouble === 'newerFormat') {
-        setProblem({
-          message: 'This backup is not complete.',
+        showProblem({
+          title: 'This backup is not complete',
           detail: 'It holds only the progress that could be read. Keep your older backups.',
         });
       }
       await handover.shareJson(name, text);
     }).catch((error: unknown) =>
-      setProblem({
-        message: "Couldn't export the backup.",
+      showProblem({
+        title: "Couldn't export the backup",
         detail: isDiskFull(error) ? NO_ROOM : 'Try again in a moment.',
       }),
     );
@@ -67,30 +77,31 @@ export function useBackup() {
       .pick((file) =>
         run('choose', async () => {
           const { backup, refusal } = await readBackup(file);
-          if (backup) setChosen({ backup, previewing: true });
-          else setProblem(notImported(refusal));
+          if (backup) setSheet({ open: true, backup });
+          else showProblem({ title: NOT_IMPORTED, detail: refusal, fileName: file.name });
         }),
       )
-      .catch(() => setProblem(notImported('The file could not be opened.')));
-
-  const closePreview = () => setChosen(chosen && { ...chosen, previewing: false });
+      .catch(() => showProblem({ title: NOT_IMPORTED, detail: 'The file could not be opened.' }));
 
   const restore = (backup: Backup, way: RestoreWay) =>
     run(way, async () => {
       const outcome = await dispatch(restoreBackup(backup, way));
-      closePreview();
       if (!outcome.undo) {
         const why = outcome.trouble && WHY_NOT_SAVED[outcome.trouble];
-        return setProblem(notImported(why ?? 'It could not be saved on this device.'));
+        return showProblem({
+          title: NOT_IMPORTED,
+          detail: why ?? 'It could not be saved on this device.',
+        });
       }
       const undo = () => {
         outcome.undo?.();
         setLastImport(undefined);
         toast({ message: 'Import undone' });
       };
+      closeSheet();
       setLastImport({ undo });
       toast({ message: 'Backup imported', undo });
     });
 
-  return { busy, problem, chosen, lastImport, exportFile, chooseFile, closePreview, restore };
+  return { busy, sheet, lastImport, exportFile, chooseFile, closeSheet, restore };
 }

@@ -3,6 +3,7 @@ import { useCategoryFoundCounts } from '@/hooks/useFound';
 import { useOpen } from '@/hooks/useOpen';
 import { useAppSelector } from '@/hooks/useStore';
 import { countOf } from '@/lib/format';
+import { OWN_PINS } from '@/lib/places/ownPins';
 import { selectPins } from '@/store/pins';
 
 import { RowGroup, Section } from '../Section';
@@ -46,15 +47,14 @@ function CategoryRow({ category, found, total }: CategoryCount) {
 
 function OwnPinsRow() {
   const open = useOpen();
-  const focus = useAppSelector(selectPins).map(({ id }) => id);
-  const label = 'My pins';
-  const any = focus.length > 0;
+  const count = useAppSelector(selectPins).length;
+  const any = count > 0;
   return (
     <Row
-      leading={<Well glyph="map-marker-star" size="sm" />}
-      title={label}
-      detail={any ? countOf(focus.length, 'pin') : 'Hold a spot on the map to drop one.'}
-      onPress={() => open({ name: 'Map', params: any ? { focus, label } : undefined })}
+      leading={<Well glyph={OWN_PINS.icon} colour={OWN_PINS.colour} size="sm" />}
+      title={OWN_PINS.name}
+      detail={any ? countOf(count, 'pin') : 'Hold a spot on the map to drop one.'}
+      onPress={() => open({ name: 'Map', params: any ? { pins: true } : undefined })}
     />
   );
 }

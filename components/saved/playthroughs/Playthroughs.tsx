@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Chip, layout, Row, Well } from '@/components/ui';
 import { useAppSelector } from '@/hooks/useStore';
+import { NAMED_HUES } from '@/lib/palette';
 import { selectActivePlaythrough, selectPlaythroughs } from '@/store/select';
 
 import { PlaythroughSheet } from './PlaythroughSheet';
@@ -41,7 +42,7 @@ export function PlaythroughsRow() {
   return (
     <>
       <Row
-        leading={<Well glyph="cards" />}
+        leading={<Well glyph="cards" colour={NAMED_HUES.Violet} />}
         title="Playthroughs"
         detail={name ?? 'Start afresh and keep this one.'}
         onPress={() => setOpen(true)}
