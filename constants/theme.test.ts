@@ -16,12 +16,12 @@ const unreadable = (inks: readonly string[], grounds: readonly string[], ratio =
 
 describe.each(['light', 'dark'] as const)('the %s theme', (scheme) => {
   it.each(ACCENT_NAMES)('keeps all text at 4.5:1 with the %s accent', (accentName) => {
-    const { colours } = buildTheme(scheme, accentName);
+    const { colours, washOf } = buildTheme(scheme, accentName);
     const { text, muted, accent, done, danger, warning, card, raised, backdrop } = colours;
     const signals = [accent, done, danger, warning];
     expect([
       ...unreadable([text, muted, ...signals], [card, raised, ...backdrop]),
-      ...signals.flatMap((signal) => unreadable([text, muted, signal], [wash(signal, card)])),
+      ...signals.flatMap((signal) => unreadable([text, muted, signal], [washOf(signal)])),
       ...unreadable([colours.onAccent], colours.accentFill),
       ...unreadable([colours.ink, colours.fadedInk, accent], [colours.parchment]),
     ]).toEqual([]);

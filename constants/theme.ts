@@ -74,13 +74,17 @@ export function buildTheme(scheme: Scheme, accentName: AccentName) {
   const { shade, ...ground } = grounds[scheme];
   const accent = accents[accentName][scheme];
   const depth = scheme === 'light' ? 1 : 3;
+  // A coat of the light theme's deep accent would look grey, so both themes use the bright one.
+  const accentWash = wash(accents[accentName].dark.fill[1], ground.card);
   return {
     scheme,
+    /** The faint ground on a card for text or an icon of this colour. */
+    washOf: (colour: string) => (colour === accent.text ? accentWash : wash(colour, ground.card)),
     colours: {
       ...ground,
       accent: accent.text,
       accentFill: accent.fill,
-      accentWash: wash(accent.text, ground.card),
+      accentWash,
       /** Pills that float over the map or a list. */
       glass: withAlpha(ground.card, 0.97),
       scrim: withAlpha(grounds.dark.shade, scheme === 'light' ? 0.35 : 0.55),

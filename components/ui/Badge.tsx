@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { readableOn, wash } from '@/constants/colour';
+import { readableOn } from '@/constants/colour';
 import { corner, space, stroke } from '@/constants/metrics';
 import type { Tone } from '@/constants/theme';
 
@@ -18,9 +18,9 @@ interface Props extends ViewProps {
 
 /** A short fact in a small pill. */
 export function Badge({ label, icon, tone = 'muted', colour, style, ...rest }: Props) {
-  const { colours } = useTheme();
+  const { colours, washOf } = useTheme();
   const hue = colour ?? colours[tone];
-  const ground = hue === colours.muted ? colours.raised : wash(hue, colours.card);
+  const ground = hue === colours.muted ? colours.raised : washOf(hue);
   const ink = readableOn(hue, ground);
   const border = colour ? { borderWidth: stroke.thin, borderColor: colour } : undefined;
   return (

@@ -1,6 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { wash } from '@/constants/colour';
 import { CONTROL_HEIGHT, corner, space } from '@/constants/metrics';
 import type { Tone } from '@/constants/theme';
 
@@ -31,9 +30,9 @@ export function Banner({
   floating,
   style,
 }: BannerProps) {
-  const { colours } = useTheme();
+  const { colours, washOf } = useTheme();
   const afloat = useSurface('floating');
-  const ground = floating ? afloat : { backgroundColor: wash(colours[tone], colours.card) };
+  const ground = floating ? afloat : { backgroundColor: washOf(colours[tone]) };
   return (
     <View role="status" aria-live="polite" style={[styles.banner, ground, style]}>
       <Icon name={icon} tone={tone} />

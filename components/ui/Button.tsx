@@ -1,6 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { wash } from '@/constants/colour';
 import { BUTTON_HEIGHT, corner, iconSize, space, stroke, TOUCH_TARGET } from '@/constants/metrics';
 import type { Tone } from '@/constants/theme';
 
@@ -34,7 +33,7 @@ export function Button({
   style,
   ...rest
 }: Props) {
-  const { colours, shadows } = useTheme();
+  const { colours, shadows, washOf } = useTheme();
   const ink = kind === 'filled' ? 'onAccent' : (tone ?? (kind === 'outlined' ? 'text' : 'accent'));
   const small = compact ?? kind === 'plain';
   const look = {
@@ -44,7 +43,7 @@ export function Button({
       borderColor: colours.border,
       backgroundColor: colours.card,
     },
-    tinted: { backgroundColor: wash(colours[ink], colours.card) },
+    tinted: { backgroundColor: washOf(colours[ink]) },
     plain: undefined,
   }[kind];
   return (

@@ -20,10 +20,10 @@ interface Props {
 
 /** An icon or a small picture on a wash of its hue. */
 export function Well({ glyph, colour, imageKey, size = 'md' }: Props) {
-  const { colours, scheme } = useTheme();
+  const { colours, scheme, washOf } = useTheme();
   const side = wellSize[size];
   const hue = colour ?? colours.accent;
-  const ground = wash(hue, colours.card, scheme === 'dark' ? 0.22 : undefined);
+  const ground = scheme === 'dark' ? wash(hue, colours.card, 0.22) : washOf(hue);
   const icon = (
     <Glyph name={glyph} size={side * 0.58} colour={readableOn(hue, ground, CONTRAST.graphic)} />
   );

@@ -20,7 +20,7 @@ export function SideButtons({ map, bottom, onDropPin }: Props) {
   return (
     <View style={[styles.side, layout.seeThrough, { bottom }]}>
       <RoundButton
-        icon="pin-outline"
+        icon={{ glyph: 'map-marker-plus-outline' }}
         label="Drop a pin"
         onPress={() => map.current && onDropPin(clampToMap(map.current.camera(), extent))}
       />

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Tap, Text, Tick, useTheme } from '@/components/ui';
-import { wash } from '@/constants/colour';
 import { BUTTON_HEIGHT, corner, space, stroke, TOUCH_TARGET } from '@/constants/metrics';
 import { useFoundAt } from '@/hooks/useFound';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -17,11 +16,11 @@ interface Props {
 
 export function FoundToggle({ markerId, compact }: Props) {
   const dispatch = useAppDispatch();
-  const { colours } = useTheme();
+  const { colours, washOf } = useTheme();
   const foundAt = useFoundAt(markerId);
   const found = foundAt !== undefined;
   const look = found
-    ? { borderColor: colours.done, backgroundColor: wash(colours.done, colours.card) }
+    ? { borderColor: colours.done, backgroundColor: washOf(colours.done) }
     : { borderColor: colours.border };
   return (
     <Tap

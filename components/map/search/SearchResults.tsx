@@ -31,7 +31,7 @@ export function SearchResults({ text, stage, onAsk }: Props) {
   const marginBottom = Math.max(useTabBarCover(), useKeyboardHeight()) + space.sm;
   if (query.state === 'empty') return null;
   return (
-    <Card testID="map-results" surface="floating" style={[styles.panel, { marginBottom }]}>
+    <Card testID="map-results" style={[styles.panel, { marginBottom }]}>
       <FlatList
         data={places}
         // By position, so that a keystroke refills the rows instead of mounting new ones.

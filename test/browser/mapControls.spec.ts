@@ -1,0 +1,150 @@
+import { marker, world } from '../fixtures/world';
+import { expect, test } from './support/app';
+import { cameraOf, drag, mapAtRest, middleOf, tapPin } from './support/touch';
+
+test('acceptance check 3: hiding Chests in the filter leaves no chest on the map', async ({
+  app,
+}) => {
+  await app.open();
+  await expect(app.testId(/^marker-chest/)).toHaveCount(2);
+  await app.button(/^Filter categories/).tap();
+  await app.sheet('Categories').getByRole('checkbox', { name: 'Chests' }).tap();
+  await app.button('Close').tap();
+  await expect(app.testId(/^marker-chest/)).toHaveCount(0);
+  await expect(app.testId('marker-den')).toBeVisible();
+  await expect(app.button(/^Filter categories/)).toContainText('3 of 4');
+});
+
+test('acceptance check 10: size 1.6 and Dot redraw the markers, and last past a restart', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  const pinSize = async () => {
+    await mapAtRest(page);
+    return app.testId('marker-chest-1').boundingBox();
+  };
+  await app.button('Map Settings').tap();
+  await app.radio('Dot').tap();
+  const before = await pinSize();
+  const slider = page.getByRole('slider', { name: 'Marker size' });
+  const thumb = await middleOf(slider);
+  await drag(page, thumb, { x: 380, y: thumb.y });
+  await expect(slider).toHaveAttribute('aria-valuenow', '1.6');
+
+  await app.restart();
+  const after = await pinSize();
+  expect(after.width).toBeCloseTo(after.height, 0);
+  expect(after.width / before.width).toBeGreaterThan(1.45);
+  await app.button('Map Settings').tap();
+  await expect(app.radio('Dot')).toBeChecked();
+  await expect(slider).toHaveAttribute('aria-valuenow', '1.6');
+});
+
+test('"Only", "Hide all" and the banner that undoes it', async ({ app }) => {
+  await app.open();
+  await app.button(/^Filter categories/).tap();
+  await app.button('Only Bosses').tap();
+  await expect(app.testId(/^marker-/)).toHaveCount(1);
+  await app.button('Hide all').tap();
+  await app.button('Close').tap();
+  await expect(app.sheet('Categories')).toBeHidden();
+  await expect(app.text('All categories hidden')).toBeVisible();
+  await app.button('Show all').tap();
+  await expect(app.testId('marker-chest-1')).toBeVisible();
+});
+
+test('a search hit is centred at zoom 4 and drawn, though its category stays hidden', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.checkbox('Chests').tap();
+  await app.field('Search the map').fill('m');
+  await expect(app.text(/^Keep typing/)).toBeVisible();
+  await app.field('Search the map').fill('moss');
+  await app.button(/^Mossy Chest/).tap();
+  await app.button('Close').tap({ trial: true });
+  const camera = await cameraOf(page);
+  expect(camera.zoom).toBeCloseTo(4);
+  expect(camera.x).toBeCloseTo(3600, -1);
+  expect(camera.y).toBeCloseTo(3000, -1);
+  await expect(app.testId('marker-chest-1')).toBeVisible();
+  await expect(app.checkbox('Chests')).not.toBeChecked();
+});
+
+test('400 namesakes are one row, which shows them all and marks them found with Undo', async ({
+  app,
+  host,
+}) => {
+  const markers = Array.from({ length: 400 }, (_, n) =>
+    marker(`m${n}`, 'Flint', 2000 + (n % 20) * 200, 2000 + n * 10),
+  );
+  host.publish({ ...world, markers });
+  await app.open();
+  await app.field('Search the map').fill('fl');
+  await expect(app.testId('map-results').getByRole('button')).toHaveCount(2);
+  await app.button('Show all 400: Flint').tap();
+  await expect(app.testId('focus')).toContainText('Flint400');
+  await app.button('Mark all found').tap();
+  await expect(app.text('400 markers marked as found')).toBeVisible();
+  await expect(app.button('Mark all found')).toBeHidden();
+  await app.button('Undo').tap();
+  await expect(app.button('Mark all found')).toBeVisible();
+  await app.testId('focus').tap();
+  await expect(app.testId('focused-ring')).toHaveCount(0);
+});
+
+test('a search that only entries match leads to them', async ({ app }) => {
+  await app.open();
+  await app.field('Search the map').fill('plank');
+  await expect(app.text("No matches for 'plank'.")).toBeVisible();
+  await app.button('See 1 entry in the Database').tap();
+  await expect(app.testId('entry-plank')).toBeVisible();
+});
+
+test('resetting one category asks with the count, and leaves the others', async ({ app, page }) => {
+  await app.open('/map?named=Iron%20Vein');
+  await app.button('Mark all found').tap();
+  await app.open('/map?focus=chest-1');
+  await tapPin(page, 'chest-1');
+  await app.checkbox('Found').tap();
+
+  await app.button('Map Settings').tap();
+  await app.radio('Resource nodes').tap();
+  await app.button('Reset found marks').tap();
+  await expect(app.text('3 found marks in Resource nodes will be cleared.')).toBeVisible();
+  await app.button('Reset').tap();
+  await app.button(/^Filter categories/).tap();
+  const row = (name: string) => app.sheet('Categories').getByRole('checkbox', { name });
+  await expect(row('Resource nodes')).toContainText('0/4 found');
+  await expect(row('Chests')).toContainText('1/2 found');
+});
+
+test('a later launch opens where the map was left', async ({ app, page }) => {
+  await app.open();
+  await app.button('Zoom in').tap();
+  await mapAtRest(page);
+  await drag(page, { x: 200, y: 500 }, { x: 100, y: 300 });
+  const left = await cameraOf(page);
+  await app.restart();
+  const restored = await cameraOf(page);
+  for (const part of ['x', 'y', 'zoom']) expect(restored[part]).toBeCloseTo(left[part], 1);
+});
+
+test('a link to a marker that is not there says so', async ({ app }) => {
+  await app.open('/map?focus=gone');
+  await expect(app.text('This place is not in the game data')).toBeVisible();
+  await app.button('Dismiss').tap();
+  await expect(app.text('This place is not in the game data')).toBeHidden();
+});
+
+test('"Next steps" shows where each quest in progress goes on', async ({ app }) => {
+  await app.open('/quest/chests');
+  await app.checkbox('Open the mossy chest').tap();
+  await app.goTo('Map');
+  await app.checkbox('Next steps').tap();
+  await expect(app.testId('marker-chest-2').getByTestId('focused-ring')).toBeVisible();
+  await app.button(/^Raise the sunken chest/).tap();
+  await expect(app.sheet('Sunken Chest')).toBeVisible();
+});
