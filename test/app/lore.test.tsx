@@ -4,6 +4,7 @@ import { stories } from '../fixtures/stories';
 import { world } from '../fixtures/world';
 import { standIn } from '../standIn';
 import { resetDevice } from '../support/device';
+import { layOutMap, mapAtRest, mapPlacement, spotOf } from '../support/mapGestures';
 import { openApp, press, restartApp, typeInto } from '../support/renderApp';
 
 beforeEach(async () => {
@@ -14,6 +15,20 @@ beforeEach(async () => {
 const card = (id) => within(screen.getByTestId(`note-${id}`));
 const listed = () =>
   screen.queryAllByTestId(/^note-/).map(({ props }) => props.testID.replace('note-', ''));
+
+it('acceptance check 9: "Show on map" centres the map on the note’s marker', async () => {
+  await openApp('/lore');
+  await press('button', /The Smith’s Ledger/);
+  await press('button', 'Show on map');
+  await layOutMap();
+  await mapAtRest();
+  const { x, y } = spotOf(world.markers.find(({ id }) => id === 'chest-2'));
+  expect([x, y].map(Math.round)).toEqual([390 / 2, 844 / 2]);
+  expect(mapPlacement().scale).toBeCloseTo(2 ** (4 - 5));
+
+  await press('button', 'Back');
+  expect(screen.getByRole('heading', { name: 'The Smith’s Ledger' })).toBeOnTheScreen();
+});
 
 it('lists title matches before those in the text, with the match stressed', async () => {
   await openApp('/lore');

@@ -1,17 +1,17 @@
 import type { Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, Card, usePictureSource, useTheme } from '@/components/ui';
-import { readableOn, WHITE } from '@/constants/colour';
+import { Button, Card, usePictureSource } from '@/components/ui';
 import { BUTTON_HEIGHT, corner, space, stroke, TOUCH_TARGET } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useOpen } from '@/hooks/useOpen';
 import { useQuestProgress } from '@/hooks/useQuests';
-import { questMarkers, stepsByMarker } from '@/lib/quests';
-import type { ExtraPin, MapPin, WorldMapHandle } from '@/map/types';
+import { stepsByMarker } from '@/lib/quests';
+import type { WorldMapHandle } from '@/map/types';
 import { WorldMap } from '@/map/WorldMap';
 
 import { StepCallout } from './StepCallout';
+import { useStepPins } from './useStepPins';
 
 export interface Pointed {
   objectiveId: string;
@@ -30,34 +30,18 @@ interface Props {
 const ZOOM_LIMIT = 3;
 /** Of the window's height. A drag on the map does not scroll, so it leaves the page room to. */
 const HEIGHT_SHARE = 0.34;
-const NO_PINS: MapPin[] = [];
 export const UNDER_CALLOUT = { top: TOUCH_TARGET + space.sm, right: 0, bottom: 0, left: 0 };
 
 export function MiniMap({ ref, mapRef, questId, pointed, onPoint, onShowStep }: Props) {
   const catalog = useCatalog();
   const pictures = usePictureSource();
   const open = useOpen();
-  const { colours } = useTheme();
   const height = Math.round(useWindowDimensions().height * HEIGHT_SHARE);
   const { objectives, doneIds, next } = useQuestProgress(questId);
-  const markers = questMarkers(catalog, questId);
+  const steps = stepsByMarker(objectives, doneIds, pointed?.objectiveId);
+  const { markers, pins, extraPins, lookOf } = useStepPins(questId, steps);
   if (markers.length === 0) return null;
 
-  const steps = stepsByMarker(objectives, doneIds, pointed?.objectiveId);
-  const pins = markers.map(({ id, name, x, y }): ExtraPin => {
-    const step = steps.get(id);
-    // The map is daylight art in both themes, and what a pin carries is white.
-    const colour = readableOn(step?.done ? colours.done : colours.accentFill[1], WHITE);
-    return {
-      id,
-      name,
-      x,
-      y,
-      colour,
-      icon: 'check-bold',
-      text: step?.done ? undefined : String(step?.number),
-    };
-  });
   const pointAt = (markerId: string) => {
     const step = steps.get(markerId);
     onPoint(step && { objectiveId: step.objective.id, markerId });
@@ -76,13 +60,14 @@ export function MiniMap({ ref, mapRef, questId, pointed, onPoint, onShowStep }: 
             background={catalog.game.mapBackground}
             pictures={pictures}
             labels={catalog.mapLabels}
-            pins={NO_PINS}
-            lookOf={({ categoryId }) => catalog.markerCategory(categoryId)}
-            extraPins={pins}
+            pins={pins}
+            lookOf={lookOf}
+            extraPins={extraPins}
             selectedId={pointedMarker?.id ?? next?.markerIds.find(catalog.marker)}
             initialView={{ fit: markers }}
             zoomLimit={ZOOM_LIMIT}
             onPinPress={pointAt}
+            onStackPress={([first]) => first && pointAt(first)}
             onMapPress={() => onPoint()}
           />
           {pointedStep && (
