@@ -3,7 +3,7 @@ import type { FoundMarks } from '@/lib/foundMarks';
 import { edit, setMarks, toggleMark } from './edit';
 import { selectTable, selectValue } from './select';
 import type { AppStore, RootState } from './store';
-import { difference, sizeOf } from './table';
+import { difference, idsOf, sizeOf } from './table';
 
 export const setFound = (markerIds: readonly string[], found: boolean) =>
   setMarks('found', markerIds, found);
@@ -22,6 +22,7 @@ export function watchFoundMarks(store: AppStore): FoundMarks {
   const current = () => selectTable(store.getState(), 'found');
   return {
     has: (markerId) => selectFoundAt(store.getState(), markerId) !== undefined,
+    ids: () => idsOf(current()),
     subscribe(listener) {
       let seen = current();
       return store.subscribe(() => {

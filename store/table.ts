@@ -35,7 +35,8 @@ export function entriesOf<Held>(table: Table<Held>): [id: string, value: Held][]
   );
 }
 
-export const idsOf = (table: Table) => entriesOf(table).map(([id]) => id);
+export const idsOf = (table: Table) =>
+  Object.values(table).flatMap((bucket) => Object.keys(bucket).map(idOf));
 
 const bucketSize = weakMapMemoize((bucket: Bucket) => Object.keys(bucket).length);
 
