@@ -86,7 +86,7 @@ describe('a failed write', () => {
     expect(found(await relaunch())).toEqual(['chest']);
   });
 
-  it.each(['web'])('names full storage as the cause on %s', async (system) => {
+  it.each(['android', 'web'])('names full storage as the cause on %s', async (system) => {
     storage.reset(system);
     const app = await launch();
     storage.capacity = 0;
