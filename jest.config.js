@@ -16,7 +16,11 @@ const untranspiled = [
 ];
 
 const shared = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The source, as Metro takes it. In the compiled copy, worklets capture all of React Native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
   modulePathIgnorePatterns: ['<rootDir>/(dist|build|\\.cache)/'],
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')}))`],
 };

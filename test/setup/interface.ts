@@ -29,3 +29,6 @@ jest.mock('expo-linking', () => ({
   createURL: (path: string) => `wildmark://${path}`,
   getLinkingURL: jest.fn(() => null),
 }));
+
+// Jest's views have no native handles.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));

@@ -8,7 +8,7 @@ import type { TabName } from '@/lib/routes';
 export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Lets what a step began, such as a save or a picture's load, come to its end. */
-export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 60)));
 
 /** Starts the whole app on what the device holds, as `wildmark://` and this path would. */
 export function launchApp(path?: string) {

@@ -1,5 +1,5 @@
 import { BottomSheetFlatList, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type FlatListProps } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
@@ -66,10 +66,20 @@ export function SheetGround({ style }: BottomSheetBackgroundProps) {
 /** `rise` runs from -1, closed, to 0, open. */
 export function Scrim({ rise, onPress }: { rise: SharedValue<number>; onPress?: () => void }) {
   const { colours } = useTheme();
+  // A browser follows the tap on the map that opened the sheet with a click, which lands here.
+  const touched = useRef(false);
   const shown = useAnimatedStyle(() => ({ opacity: Math.min(1, rise.get() + 1) }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colours.scrim }, shown]}>
-      {onPress && <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={layout.fill} />}
+      {onPress && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPressIn={() => (touched.current = true)}
+          onPress={() => touched.current && onPress()}
+          style={layout.fill}
+        />
+      )}
     </Animated.View>
   );
 }
