@@ -14,8 +14,8 @@ export interface Region extends Box {
 
 const ZOOM_STEP = 0.25;
 /** In points: the region moves by whole cells, and reaches a margin past the view. */
-const CELL = 128;
-const MARGIN = 44;
+const CELL = 96;
+const MARGIN = 28;
 
 /** Rounded down, so that pins are never closer together than they were laid out to be. */
 export function layoutZoom(zoom: number): number {

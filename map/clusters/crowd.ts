@@ -47,8 +47,8 @@ export function gatherCrowd(index: PinIndex, rules: CrowdRules) {
   return {
     index,
     /** `spacing` is in map pixels. */
-    countIn(box: Box, spacing: number): number {
-      return groupingsAt(spacing).reduce((sum, { countIn }) => sum + countIn(box), alone.length);
+    countIn(box: Box, spacing: number, enough: number): number {
+      return groupingsAt(spacing).reduce((sum, { countIn }) => sum + countIn(box, enough), alone.length);
     },
     clustersIn(box: Box, spacing: number): { emphasis: Emphasis; clusters: Cluster[] }[] {
       const groupings = groupingsAt(spacing);

@@ -70,14 +70,20 @@ export function groupPins(index: PinIndex, takesPart: PinFilter, spacing: number
     return (owner.cluster = { leader: owner.leader, members });
   }
 
-  const ownersIn = (box: Box) =>
-    nodesIn(box).filter((node) => contains(box, node) && ownerOf(node) === node);
+  const ownersIn = (box: Box, searched = box) =>
+    nodesIn(searched).filter((node) => contains(box, node) && ownerOf(node) === node);
 
   return {
-    countIn: (box: Box) => ownersIn(box).length,
-    /** A cluster is the same object every time it is asked for. */
+    /** It goes a row of cells at a time, and stops once it has counted `enough`. */
+    countIn(box: Box, enough: number): number {
+      let count = 0;
+      for (let row = Math.floor(box.top / side); row * side <= box.bottom && count < enough; row++) {
+        const middle = (row + 0.5) * side;
+        count += ownersIn(box, { ...box, top: middle, bottom: middle }).length;
+      }
+      return count;
+    },
     clustersIn: (box: Box) => ownersIn(box).map(clusterLedBy),
   };
 }
 
-export type Grouping = ReturnType<typeof groupPins>;

@@ -1,34 +1,29 @@
 import type { MapExtent } from '@/lib/geometry';
 
 import { scaleAt } from '../camera/projection';
-import type { Region } from '../camera/useRegion';
-import type { Crowd } from './crowd';
 
 export const PIN_BUDGET = 150;
+/** Pins move closer again only when well within the budget, so that a pan does not flip to and fro. */
+const ROOM_TO_TIGHTEN = PIN_BUDGET * 0.7;
 
-/** Below this zoom the map is an overview, whose pins leave room for the land to be seen. */
+/** Below this zoom the map is an overview, whose pins leave a gap for the land to be seen. */
 const CLOSE_ZOOM = 3;
-const OVERVIEW_ROOM = 2;
-/** Each notch of loosening multiplies the spacing by this. */
+const OVERVIEW_GAP = 46;
 const NOTCH = 2 ** 0.25;
-/** Tightening waits until the pins are this few, so that a pan does not flip between two notches. */
-const SPARSE = PIN_BUDGET / 2;
 
-/** The least distance between pins in map pixels, for pins that are `pinWidth` points wide. */
+/**
+ * The least distance in map pixels between pins that are `pinWidth` points wide. Each notch loosens
+ * it. A crowd goes straight to an overview's spacing, unless there is no closer zoom to part it at.
+ */
 export function spacingAt(zoom: number, map: MapExtent, pinWidth: number, notches = 0): number {
-  const room = zoom < Math.min(CLOSE_ZOOM, map.maxZoom) ? OVERVIEW_ROOM : 1;
-  return (pinWidth * room * NOTCH ** notches) / scaleAt(zoom, map);
+  const overview = zoom < map.maxZoom && (zoom < CLOSE_ZOOM || notches > 0);
+  const beyond = overview && zoom >= CLOSE_ZOOM ? notches - 1 : notches;
+  return ((pinWidth + (overview ? OVERVIEW_GAP : 0)) * NOTCH ** beyond) / scaleAt(zoom, map);
 }
 
-/** How far the spacing must loosen for a region to keep to the budget, starting from `notches`. */
-export function notchesFor(
-  crowd: Crowd,
-  region: Region,
-  spacing: (notches: number) => number,
-  notches: number,
-): number {
-  const count = () => crowd.countIn(region, spacing(notches));
-  while (notches > 0 && count() < SPARSE) notches -= 1;
-  while (count() > PIN_BUDGET) notches += 1;
+/** The notch that keeps to the budget, starting from the one in use. */
+export function notchWithinBudget(countAt: (notches: number) => number, notches: number): number {
+  while (notches > 0 && countAt(notches - 1) < ROOM_TO_TIGHTEN) notches -= 1;
+  while (countAt(notches) > PIN_BUDGET) notches += 1;
   return notches;
 }

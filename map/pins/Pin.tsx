@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -12,7 +13,7 @@ import type { Mark } from './marks';
 import { PinArt } from './PinArt';
 import { PinName } from './PinName';
 import { PinRing } from './PinRing';
-import { shapeOf } from './shapes';
+import { shapeOf, type Shape } from './shapes';
 
 interface Props extends Omit<Mark, 'members'> {
   pinStyle: PinStyle;
@@ -21,8 +22,6 @@ interface Props extends Omit<Mark, 'members'> {
   onActivate(id: string): void;
   onReach(id: string): void;
 }
-
-const LAYERS = { plain: 0, focused: 1, selected: 2 };
 
 function describeCluster({ name, count, found }: Props): string {
   const all = `${countOf(count, 'marker')} near ${name}`;
@@ -34,7 +33,6 @@ export const Pin = memo(function Pin(props: Props) {
   const { id, name, x, y, colour, icon, text, emphasis, count, collectible, found } = props;
   const { nameSide, pinStyle, markerScale, steadiness, onActivate, onReach } = props;
   const shape = shapeOf(pinStyle, markerScale, emphasis === 'selected');
-  const { width, height, anchor } = shape;
   const foundShare = found && found / collectible;
 
   return (
@@ -49,16 +47,10 @@ export const Pin = memo(function Pin(props: Props) {
         onReach: () => onReach(id),
       })}
       style={[
-        styles.pin,
-        {
-          left: x - anchor.x,
-          top: y - anchor.y,
-          width,
-          height,
-          transformOrigin: [anchor.x, anchor.y, 0],
-          zIndex: LAYERS[emphasis],
-          opacity: foundShare === 1 ? FOUND_OPACITY : 1,
-        },
+        boxOf(shape).box,
+        styles[emphasis],
+        foundShare === 1 && styles.found,
+        { left: x - shape.anchor.x, top: y - shape.anchor.y },
         steadiness,
       ]}
     >
@@ -69,4 +61,21 @@ export const Pin = memo(function Pin(props: Props) {
   );
 });
 
-const styles = StyleSheet.create({ pin: { position: 'absolute', pointerEvents: 'box-only' } });
+const boxOf = memoize(({ width, height, anchor }: Shape) =>
+  StyleSheet.create({
+    box: {
+      position: 'absolute',
+      width,
+      height,
+      transformOrigin: [anchor.x, anchor.y, 0],
+      pointerEvents: 'box-only',
+    },
+  }),
+);
+
+const styles = StyleSheet.create({
+  plain: {},
+  focused: { zIndex: 1 },
+  selected: { zIndex: 2 },
+  found: { opacity: FOUND_OPACITY },
+});

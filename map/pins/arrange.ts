@@ -4,7 +4,7 @@ import type { MapExtent } from '@/lib/geometry';
 import { scaleAt } from '../camera/projection';
 import type { Region } from '../camera/useRegion';
 import type { Crowd } from '../clusters/crowd';
-import { notchesFor, spacingAt } from '../clusters/spacing';
+import { notchWithinBudget, PIN_BUDGET, spacingAt } from '../clusters/spacing';
 import { contains } from '../plane';
 import type { MapPin, PinLook } from '../types';
 import { clusterMark, type Mark } from './marks';
@@ -45,7 +45,8 @@ export function arrange(cast: Cast, region: Region, before?: Arrangement): Arran
   const { map, crowd, extras } = cast;
   const sameZoom = before?.region.zoom === region.zoom;
   const spacing = (notches: number) => spacingFor(cast, region.zoom, notches);
-  const notches = notchesFor(crowd, region, spacing, sameZoom ? before.notches : 0);
+  const countAt = (notches: number) => crowd.countIn(region, spacing(notches), PIN_BUDGET + 1);
+  const notches = notchWithinBudget(countAt, sameZoom ? before.notches : 0);
 
   const source = { ...cast, index: crowd.index };
   const marks = crowd

@@ -36,7 +36,7 @@ export function moveToSplit(mark: Mark, cast: Cast, from: number, limit: number)
   for (let zoom = from; zoom < limit;) {
     zoom = Math.min(zoom + 1, limit);
     const grouping = groupPins(index, (n) => members.has(n), spacingFor(cast, layoutZoom(zoom)));
-    if (grouping.countIn(box) > 1) return { kind: 'centre', point: middleOf(box), zoom };
+    if (grouping.countIn(box, 2) > 1) return { kind: 'centre', point: middleOf(box), zoom };
   }
   return undefined;
 }
