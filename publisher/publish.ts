@@ -1,5 +1,5 @@
 import { statSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 
 import sumBy from 'lodash/sumBy';
 
@@ -35,7 +35,11 @@ export interface Release extends CheckedSource {
 }
 
 /** The next run would take the site's files for the source's. */
-function refuseOverlap(root: string, out: string) {
+function refuseOverlap(source: string, out: string) {
+  if (resolve(source) === resolve(out)) {
+    throw new Refusal(`${out} holds the source. Publish to another folder.`);
+  }
+  const root = rootOf(source);
   const part = [PICTURES_FOLDER, ...SOURCE_TABLES].find((name) => isWithin(join(root, name), out));
   if (part) throw new Refusal(`${out} is among the source's ${part}. Publish to another folder.`);
 }
@@ -65,7 +69,7 @@ export async function publish(
   out: string,
   { dropIds, onProgress = () => {}, ...options }: PublishOptions = {},
 ): Promise<Release> {
-  refuseOverlap(rootOf(source), out);
+  refuseOverlap(source, out);
   const previous = await previousManifest(out);
   const checked = await check(source, options);
   const { content, problems } = checked;

@@ -4,7 +4,7 @@ import upperFirst from 'lodash/upperFirst';
 import { rowSchemas, type Category } from '@/lib/schema';
 
 import type { Identify } from '../ids/identify';
-import { slug } from '../ids/slug';
+import { slug } from '../ids/make';
 import { quote } from '../problems';
 import type { Table } from '../source/tables';
 import { didYouMean } from '../suggest';

@@ -1,3 +1,5 @@
+import uniqBy from 'lodash/uniqBy';
+
 import { createCatalog } from '@/lib/catalog';
 import { groupBy } from '@/lib/collections';
 import { findLoops } from '@/lib/crafting/loops';
@@ -10,7 +12,7 @@ export function warnOfLoops(content: Content, manifest: Manifest, recipeRows: So
   const catalog = createCatalog(content, manifest);
   const recipesFor = groupBy(content.recipes.entries(), ([, recipe]) => recipe.outputEntryId);
 
-  for (const loop of findLoops(catalog)) {
+  for (const loop of uniqBy(findLoops(catalog), 0)) {
     const [first = '', second = first] = loop;
     const [index = 0] =
       recipesFor

@@ -66,7 +66,7 @@ function ingredientsOf(row: SourceRow, entries: Lookup): Recipe['ingredients'] {
     const entryId = entries.resolve(row, field, name);
     amounts.set(entryId, (amounts.get(entryId) ?? 0) + qty);
   }
-  if (all.length === 0) row.warn('ingredients', 'There are none, so the app ignores this recipe.');
+  if (all.length === 0) row.warn('ingredients', 'This recipe is empty, so the app ignores it.');
   return Array.from(amounts, ([entryId, qty]) => ({ entryId, qty }));
 }
 

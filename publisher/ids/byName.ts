@@ -1,11 +1,12 @@
 import { distance } from 'fastest-levenshtein';
 
 import type { Traits } from './lock';
-import type { Pairing } from './pairing';
+import { exactly, type Pairing } from './pairing';
 
 /** A row is known by its name. Renamed, it is known by a description that no other row has. */
 export function pairByName({ same, inOrder, lastLeft, unique }: Pairing) {
-  inOrder(({ name, within, details }) => [name, within, details].join('\n'));
+  inOrder(exactly);
+  lastLeft(same('name', 'within', 'details'));
   lastLeft(same('name', 'within'));
   unique(same('name'));
   unique(same('within', 'details'), ({ details }) => details);
@@ -18,6 +19,7 @@ const isRewording = (a: Traits, b: Traits) =>
 
 /** An objective is known by its text within its quest, even once a slip in that is mended. */
 export function pairByText({ same, inOrder, groups, pair }: Pairing) {
+  inOrder(exactly);
   inOrder(same('name', 'within'));
   for (const { rows, records } of groups(same('within'))) {
     for (const row of rows) {

@@ -3,7 +3,7 @@ import KDBush from 'kdbush';
 import type { Point } from '@/lib/geometry';
 
 import type { Frame, Locked, Traits } from './lock';
-import type { KeyOf, Pairing } from './pairing';
+import { exactly, type KeyOf, type Pairing } from './pairing';
 
 /** Rounding after a rescale moves a marker by up to this many pixels. */
 const SAME_SPOT = 2;
@@ -45,7 +45,7 @@ export function pairByPlace(pairing: Pairing, frame: Frame) {
   const namesakes = [same('name', 'within', 'details'), same('name', 'within'), same('name')];
   const nudge = longestNudge(frame);
 
-  inOrder(({ name, within, details, at }) => `${name}\n${within}\n${details}\n${at?.x} ${at?.y}`);
+  inOrder(exactly);
   unique(same('name', 'within'));
   for (const keyOf of namesakes) nearest(keyOf, SAME_SPOT);
   for (const keyOf of namesakes) nearest(keyOf, nudge, ({ gone }) => !gone);

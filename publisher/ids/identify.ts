@@ -9,12 +9,12 @@ import { pairByName, pairByText } from './byName';
 import { pairByPlace, placeOf } from './byPlace';
 import { findDrift } from './drift';
 import type { Frame, Lock, Locked, Traits } from './lock';
-import { createPairing } from './pairing';
-import { slug } from './slug';
+import { makeIds } from './make';
+import { createPairing, exactly } from './pairing';
 
 interface Unidentified extends Omit<Traits, 'details'> {
   row: SourceRow;
-  /** The cells that tell it from its namesakes. */
+  /** The cells that describe it, by which it is known even under a new name. */
   details?(): unknown[];
 }
 
@@ -41,23 +41,19 @@ function claimIds(table: SourceTable, rows: Identified<{ within?: string }>[]) {
   return claimed;
 }
 
-/** The same rows get the same ids, in whatever order they come. */
-function makeIds(rows: Traits[], taken: Set<string>) {
-  const stemOf = memoize((name: string) => slug(name) || shortHash(name).slice(0, 6));
-  const tries = new Map<string, number>();
-  const sorted = rows
-    .map((row) => ({ row, key: JSON.stringify(row) }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
-
-  return sorted.map(({ row }) => {
-    const { name, at } = row;
-    const stem = stemOf(name) + (at ? `-${shortHash(`${at.x} ${at.y}`).slice(0, 5)}` : '');
-    let [id, count] = [stem, tries.get(stem) ?? 1];
-    while (taken.has(id)) id = `${stem}-${++count}`;
-    if (count > 1) tries.set(stem, count);
-    taken.add(id);
-    return [row, id] as const;
-  });
+/** Rows without ids that nothing tells apart. Two chests can share a spot, and a step can recur. */
+function reportTwins(table: SourceTable, rows: Map<Traits, Unidentified>) {
+  if (table === 'objectives') return;
+  const firsts = new Map<string, SourceRow>();
+  for (const [traits, { row }] of rows) {
+    const key = exactly(traits);
+    const first = firsts.get(key);
+    if (!first) firsts.set(key, row);
+    else {
+      const message = `Duplicate row: this repeats ${describePlace(first.place())}.`;
+      row.sheet.report(table === 'markers' ? 'warning' : 'error', row.place(), message);
+    }
+  }
 }
 
 /** Gives rows their ids, and gathers the lock that will give them the same ones next time. */
@@ -65,9 +61,10 @@ export function createIdentifier(stored: Lock, frame: Frame) {
   const lock: Lock = { frame, ids: { ...stored.ids } };
   const hashOf = memoize((text: string) => shortHash(text).slice(0, 8));
 
-  function traitsOf({ name, within, details, at }: Unidentified): Traits {
-    const cells = details?.().join('\n').trim();
-    return { name, within, details: cells ? hashOf(cells) : undefined, at };
+  function traitsOf({ row, name, within, details, at }: Unidentified): Traits {
+    const described = details?.().join('\n').trim();
+    const cells = at ? undefined : hashOf(row.signature());
+    return { name, within, details: described ? hashOf(described) : undefined, cells, at };
   }
 
   function recordsOf(table: SourceTable, rows: Traits[]): Locked[] {
@@ -89,6 +86,7 @@ export function createIdentifier(stored: Lock, frame: Frame) {
     const rows = unidentified.map((one) => ({ ...one, id: one.row.text('id') }));
     const claimed = claimIds(table, rows);
     const lacking = new Map(rows.filter(({ id }) => !id).map((row) => [traitsOf(row), row]));
+    reportTwins(table, lacking);
     const traits = [...lacking.keys()];
     const records = recordsOf(table, traits).filter(
       ({ id, within }) => !claimed.has(scoped(table, id, within)),

@@ -17,8 +17,9 @@ const lockedSchema = z.object({
   name: z.string(),
   /** Its category, or its quest. */
   within: z.string().optional(),
-  /** A hash of the cells that tell namesakes apart. */
+  /** Hashes of the cells that describe it, and of the whole row. They tell namesakes apart. */
   details: z.string().optional(),
+  cells: z.string().optional(),
   at: z.object({ x: z.number(), y: z.number() }).optional(),
   /** Its row has been removed. The id waits for that row's return, and goes to no other. */
   gone: z.boolean().optional(),

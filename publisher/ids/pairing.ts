@@ -7,6 +7,9 @@ import type { Locked, Traits } from './lock';
 
 export type KeyOf = (traits: Traits) => string;
 
+export const exactly: KeyOf = ({ name, within, details, cells, at }) =>
+  [name, within, details, cells, at?.x, at?.y].join('\n');
+
 /** Pairs today's rows with the lock's records, in passes that go from certain to likely. */
 export function createPairing(rows: Traits[], records: Locked[]) {
   const pairs = new Map<Traits, Locked>();

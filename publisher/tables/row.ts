@@ -68,6 +68,14 @@ export class SourceRow {
     return isBlank(cell) ? undefined : cell;
   }
 
+  /** All that the row says, whatever the order of its columns. */
+  signature() {
+    const filled = [...this.sheet.columns].flatMap(([name, columns]) =>
+      columns.map(({ index }) => [name, this.cells[index]]).filter(([, cell]) => !isBlank(cell)),
+    );
+    return JSON.stringify(filled.sort());
+  }
+
   /** Reports the field if it is empty. */
   need(field: string) {
     if (this.cell(field) === undefined) this.error(field, `The ${field} is missing.`);
