@@ -1,11 +1,12 @@
 import MarkdownIt from 'markdown-it';
 
-import { parseLink } from '@/lib/links';
+import { linkTarget } from '@/lib/markdown';
 
 import { quote } from '../problems';
 import type { SourceRow } from '../tables/row';
 import type { Targets } from './targets';
 
+// Not the app's parser, which has already dropped the pictures that it could not show.
 const parser = new MarkdownIt();
 
 /** An address after `](`, or after `]:` in a definition. */
@@ -16,8 +17,9 @@ function checkLink(link: string, row: SourceRow, field: string, targets: Targets
   const expect = (table: Exclude<keyof Targets, 'pictures'>, ids: string | string[] = []) => {
     for (const id of [ids].flat()) targets[table].expectId(row, field, id, link);
   };
-  const to = parseLink(link);
-  if (!to && !/^https:/i.test(link)) {
+  const to = linkTarget(link);
+  if (typeof to === 'string') return;
+  if (!to) {
     const message = `${quote(link)} is neither a path of the app nor https, so it is plain text.`;
     row.warn(field, message, link);
   }
