@@ -11,16 +11,16 @@ import { Pen } from './drawing/pen';
 import { WORLD_SIZE } from './maths/field';
 import { itemPicture } from './pictures/item';
 import { spotPictures } from './pictures/spot';
-import { type WantedPicture, wantedPictures } from './pictures/wanted';
+import { picturesNamedIn, type WantedPicture } from './pictures/wanted';
+import { SOURCE, sourceTexts } from './sourceFiles';
 
 const inWorld = (path: string) => join('dev/world', path);
 
-const SOURCE = inWorld('source');
 const MAP = join(SOURCE, 'map.jpg');
 const PICTURES = join(SOURCE, 'pictures');
 const SITE = '.cache/sample-world';
 
-const MAP_CODE = [
+const MAP_INPUTS = [
   'maths',
   'geography',
   'drawing',
@@ -30,6 +30,7 @@ const MAP_CODE = [
   'places',
   'sea',
   'layers.ts',
+  'source/markers',
 ];
 
 async function drawMap() {
@@ -67,8 +68,8 @@ async function publishSite() {
 
 /** Draws and publishes whatever of the sample world has changed, and gives the site's folder. */
 export async function buildSampleWorld(): Promise<string> {
-  const pictures = wantedPictures(SOURCE);
-  await unlessUnchanged({ output: MAP, inputs: MAP_CODE.map(inWorld) }, drawMap);
+  const pictures = picturesNamedIn(sourceTexts(/\.(csv|md)$/));
+  await unlessUnchanged({ output: MAP, inputs: MAP_INPUTS.map(inWorld) }, drawMap);
   await unlessUnchanged(
     { output: PICTURES, inputs: [MAP, inWorld('pictures')], settings: pictures },
     () => drawPictures(pictures),

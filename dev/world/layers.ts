@@ -12,6 +12,7 @@ import { foothills, peaks } from './nature/highlands';
 import { lilyPads, undergrowth } from './nature/undergrowth';
 import { paintJetties } from './places/coast';
 import { places } from './places/places';
+import { paintSquares } from './places/settle';
 import { paintCompass } from './sea/compass';
 import { seafaring } from './sea/seafaring';
 
@@ -27,6 +28,7 @@ export const LAYERS: Record<string, Drawing> = {
   lava: paintFissures,
   fields: paintFields,
   roads: paintRoads,
+  squares: paintSquares,
   bridges: paintBridges,
   jetties: paintJetties,
   scenery: (pen) => scene(SCENERY.flatMap((figures) => figures()))(pen),

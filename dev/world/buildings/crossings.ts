@@ -7,15 +7,29 @@ import type { Pen } from '../drawing/pen';
 import { polylines, ribbon } from '../drawing/shapes';
 import { HIGHWAYS, RIVERS, TRAILS } from '../geography/routes';
 import { dry } from '../geography/terrain';
-import { along, curveThrough, distance, type Line, moved, reversed, towards } from '../maths/lines';
+import {
+  along,
+  curveThrough,
+  distance,
+  type Line,
+  line,
+  moved,
+  reversed,
+  towards,
+} from '../maths/lines';
 import { onFace } from './face';
+
+/** How many steps of a road a bridge takes up on each bank. */
+const ABUTMENT = 4;
+const DECK = 27;
 
 /** A deck of planks on posts: a footbridge, a jetty or a boardwalk. */
 export function paintPlanks(pen: Pen, from: Point, to: Point) {
   const length = distance(from, to);
-  const [east, south] = [((from.y - to.y) / length) * 11, ((to.x - from.x) / length) * 11];
+  const reach = DECK / 2 / length;
+  const [east, south] = [(from.y - to.y) * reach, (to.x - from.x) * reach];
   const across = (middle: Point) => [moved(middle, east, south), moved(middle, -east, -south)];
-  const deck = ribbon([from, to], () => 22);
+  const deck = ribbon([from, to], () => DECK);
   const posts = curveThrough([from, to], 30).flatMap(across);
   pen.at({ x: 6, y: 9 }, () => pen.fill(deck, SHADOW));
   pen.rod(
@@ -30,12 +44,7 @@ export function paintPlanks(pen: Pen, from: Point, to: Point) {
 
 function paintStoneBridge(pen: Pen, from: Point, to: Point) {
   onFace(pen, from, to, (span) => {
-    const hump = (y: number) =>
-      curveThrough([
-        { x: 0, y },
-        { x: span / 2, y: y - 16 },
-        { x: span, y },
-      ]);
+    const hump = (y: number) => curveThrough(line([0, y, span / 2, y - 16, span, y]));
     const arch = `M${span * 0.2} 26Q${span / 2} -20 ${span * 0.8} 26`;
     pen.fill(arch, '#1E3A5288');
     pen.solid(
@@ -47,19 +56,22 @@ function paintStoneBridge(pen: Pen, from: Point, to: Point) {
   });
 }
 
-/** The stretches of a road that lie over a river, each from bank to bank. */
+/** The stretches of a road that lie over water, each from bank to bank. */
 function crossings(road: Line): [Point, Point][] {
-  const wet = road.filter(({ x, y }) => dry(x, y) < 0);
-  return RIVERS.flatMap(({ course }) => {
-    const over = wet.filter((point) => course.some((middle) => distance(middle, point) < 50));
-    if (over.length === 0) return [];
-    const middle = along(over, 0.5);
-    const span = road.filter((point) => distance(point, middle) < over.length * 4 + 30);
-    return [[along(span, 0), along(span, 1)]];
+  const isWet = road.map(({ x, y }) => dry(x, y) < 0);
+  const entries = range(road.length).filter((at) => isWet[at] && !isWet[at - 1]);
+  return entries.map((entry) => {
+    const exit = [...isWet, false].indexOf(false, entry);
+    const span = road.slice(entry - ABUTMENT, exit + ABUTMENT);
+    return [along(span, 0), along(span, 1)];
   });
 }
 
 export function paintBridges(pen: Pen) {
-  for (const [from, to] of HIGHWAYS.flatMap(crossings)) paintStoneBridge(pen, from, to);
+  for (const [from, to] of HIGHWAYS.flatMap(crossings)) {
+    // An arch shows only from the side.
+    const runsAcross = Math.abs(to.x - from.x) > Math.abs(to.y - from.y);
+    (runsAcross ? paintStoneBridge : paintPlanks)(pen, from, to);
+  }
   for (const [from, to] of TRAILS.flatMap(crossings)) paintPlanks(pen, from, to);
 }

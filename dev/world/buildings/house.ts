@@ -25,6 +25,14 @@ const WALLING = {
   stone: (length: number, height: number) => masonry(2, length, height),
 };
 
+/** Rows of small panes, or one row of tall ones in a wall that is as high as a hall's. */
+function windows(length: number, height: number, lowestSill: number): string {
+  if (height > 40) return repeated(11, length - 7, 17, (x) => roundArch(x, -22, 7, height - 30));
+  return repeated(lowestSill, height - 8, 15, (up) =>
+    repeated(6, length - 4, 12, (x) => upright(x, -up, 4.5, 6)),
+  );
+}
+
 export interface HouseStyle {
   wall: string;
   roof: string;
@@ -62,10 +70,7 @@ export function house(plan: House): Drawing {
 
   const dress = (pen: Pen, span: number, lowestSill: number) => {
     pen.stroke(WALLING[walling](span, height), faded(INK, 0.45), 1.1);
-    const windows = repeated(lowestSill, height - 8, 15, (up) =>
-      repeated(6, span - 4, 12, (x) => upright(x, -up, 4.5, 6)),
-    );
-    pen.solid(windows, LAMPLIGHT, INK, 1);
+    pen.solid(windows(span, height, lowestSill), LAMPLIGHT, INK, 1);
   };
 
   return (pen) => {

@@ -1,4 +1,15 @@
-import { BANNER, DOORWAY, faded, INK, lit, shaded, SHADOW, SNOW, TIMBER } from '../drawing/colour';
+import {
+  BANNER,
+  DOORWAY,
+  faded,
+  INK,
+  lit,
+  shaded,
+  SHADOW,
+  SNOW,
+  STONE,
+  TIMBER,
+} from '../drawing/colour';
 import { type Drawing, scene, stand } from '../drawing/figure';
 import { ellipse, repeated, upright } from '../drawing/shapes';
 import { TURN } from '../maths/numbers';
@@ -32,6 +43,13 @@ export const haystack: Drawing = (pen) => {
   pen.fill(ellipse(6, 1, 16, 5), SHADOW);
   pen.rounded('M-13 0Q-13-20 0-25Q13-20 13 0Q0 6-13 0Z', '#F2CF5E', 'M4 8Q8-10 0-25');
   pen.stroke('M0-25v-5M-7-4v-6M-2-10v-7M5-2v-6', faded(INK, 0.6), 1.1);
+};
+
+export const well: Drawing = (pen) => {
+  pen.rounded('M-10-8V0Q0 8 10 0V-8', STONE, 'M3 9V-9');
+  pen.solid(ellipse(0, -8, 10, 4), '#3F8CA0', INK, 1.3);
+  pen.stroke('M-9-8V-22M9-8V-22');
+  pen.solid('M-13-20l4-9h18l4 9Z', TIMBER, INK, 1.3);
 };
 
 export const stall =

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { Point } from '@/lib/geometry';
 
+import type { Line } from '../maths/lines';
 import type { Pen } from './pen';
 
 /** Something drawn with its foot at the origin. */
@@ -15,6 +16,11 @@ export interface Figure extends Point {
 
 export function stand(drawing: Drawing, x: number, y: number, scale = 1): Figure {
   return { drawing, x, y, scale };
+}
+
+/** Stands a fresh drawing on each of the spots. */
+export function standAll(spots: Line, drawing: () => Drawing, scale = 1): Figure[] {
+  return spots.map(({ x, y }) => stand(drawing(), x, y, scale));
 }
 
 /** Moves figures that were laid out round the origin to a place on the map. */

@@ -19,7 +19,7 @@ export const ash = blanket(byRegion({ cinderhorn: 1 }));
 
 /** How much open ground there is round a point: to water, ice, a road or a place's clearing. */
 export const room = sampled((x, y) =>
-  Math.min(-offshore(x, y), -ice(x, y), toRoad(x, y) - 12, toPlace(x, y) - 4, toSite(x, y) - 62),
+  Math.min(-offshore(x, y), -ice(x, y), toRoad(x, y) - 20, toPlace(x, y) - 34, toSite(x, y) - 62),
 );
 
 const moor = byRegion({ cairnmoor: 0.1 }, -2);

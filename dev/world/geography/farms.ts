@@ -5,6 +5,7 @@ import type { Point } from '@/lib/geometry';
 import { distanceTo, type Field } from '../maths/field';
 import { distance, towards } from '../maths/lines';
 import { noiseFor, randomFor } from '../maths/random';
+import { markerPoint } from '../sourceFiles';
 import { room } from './cover';
 import { PLACES } from './gazetteer';
 import { byRegion } from './regions';
@@ -14,12 +15,13 @@ import { hills, land, woods } from './terrain';
 export type Plot = [Point, Point, Point, Point];
 
 const HUB = PLACES['wickham-cross'];
+const LONG_ACRE = markerPoint('long-acre');
 const PLOTS_EACH_WAY = 18;
 
 const random = randomFor('farms');
 const bendX = noiseFor('hedges east', 900, 2);
 const bendY = noiseFor('hedges south', 900, 2);
-const tillage = byRegion({ hearthmead: 1, hallow: 0.3 }, -1);
+const tillage = byRegion({ hearthmead: 1.5, hallow: 0 }, -1);
 
 /** A corner of the slanted, gently bent grid that the hedges follow. */
 function corner(column: number, row: number): Point {
@@ -29,6 +31,9 @@ function corner(column: number, row: number): Point {
 }
 
 export const middleOf = ([a, , c]: Plot) => towards(a, c, 0.5);
+
+/** The one field that is known for what stands in it. */
+export const isLongAcre = (plot: Plot) => distance(middleOf(plot), LONG_ACRE) < 170;
 
 function isWorked(plot: Plot): boolean {
   const middle = middleOf(plot);
@@ -57,7 +62,7 @@ export const PLOTS = steps
       corner(column, row + 1),
     ]),
   )
-  .filter(isWorked);
+  .filter((plot) => isLongAcre(plot) || isWorked(plot));
 
 const toPlot = distanceTo(PLOTS.map(middleOf));
 export const farmed: Field = (x, y) => 78 - toPlot(x, y);

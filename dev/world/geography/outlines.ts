@@ -38,6 +38,17 @@ export const TARN = line([
 export const TARN_ISLAND = oval(4150, 3630, 260, 170);
 export const FROZEN_LAKE = oval(3820, 1260, 320, 190);
 
+/** Shallow water: under Eelmarket's stilts, round the tollhouse, and where the streams rise. */
+export const MERES = [
+  oval(1900, 4450, 215, 150),
+  oval(1536, 5222, 126, 62),
+  oval(6020, 2716, 54, 30),
+  oval(2780, 1946, 54, 30),
+  oval(4950, 2086, 50, 30),
+  oval(4826, 4520, 46, 28),
+  oval(5060, 5150, 50, 30),
+];
+
 /** The spines of the mountain ranges. */
 export const RANGES = [
   line([3250, 950, 3600, 730, 4000, 640, 4400, 590, 4900, 680]),

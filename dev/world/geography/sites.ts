@@ -1,17 +1,35 @@
 import { distanceTo } from '../maths/field';
 import { line } from '../maths/lines';
+import { markerPoint } from '../sourceFiles';
 
-/** Places too small to have a name. */
+const marked = (...ids: string[]) => ids.map(markerPoint);
+
+/** Small places, by what stands there. Most are points of interest, and the rest have no name. */
 export const SITES = {
-  windmills: line([3960, 5230, 3180, 5800, 4420, 5840, 3060, 6330, 3440, 4720]),
-  farmsteads: line([
-    3780, 6080, 2900, 6060, 4480, 5420, 3900, 4760, 4560, 6180, 3120, 4560, 4080, 6880,
-  ]),
-  camps: line([3230, 3120, 4440, 2560, 4980, 4020, 2760, 5400, 4560, 1330, 1700, 6780, 6560, 1420]),
-  ruins: line([
-    4330, 2900, 1300, 2980, 5960, 1620, 6720, 3960, 2200, 5620, 3560, 7690, 1560, 4260, 5080, 2820,
-    7220, 5020, 5020, 7400,
-  ]),
+  windmill: [...marked('hobs-mill'), ...line([4400, 5780, 3060, 6380])],
+  farmstead: line([3840, 5990, 2800, 5900, 3330, 5400, 3900, 4800, 4080, 6880]),
+  hall: marked('tithe-barn', 'pilgrims-hospice'),
+  chapel: marked('wayside-chapel', 'lychgate'),
+  cottage: marked('anchorites-cell', 'novices-garden', 'physic-garden', 'hermits-holm'),
+  cabin: marked('gamekeepers-lodge', 'heddas-hide', 'surveyors-hut', 'castaways-rock'),
+  camp: [...marked('deserters-camp', 'crakes-dig', 'colliers-clearing'), ...line([4980, 4020])],
+  ruin: [...marked('drovers-rest', 'last-orders'), ...line([1400, 2980, 4560, 2640, 2480, 5380])],
+  mine: marked('redscar-mine', 'black-level', 'tin-holm', 'greenstone-knoll', 'bear-hollow'),
+  sheepfold: marked('tups-fold', 'drovers-pound'),
+  signpost: marked('west-fork', 'north-fork', 'east-fork', 'fen-fork', 'worlds-end'),
+  scarecrows: marked('long-acre', 'old-stubble'),
+  geese: marked('goose-green'),
+  mammoths: marked('mammoth-yard'),
+  orchard: marked('rudds-orchard'),
+  greatTree: marked('halfway-elm', 'little-windfall'),
+  greatPines: marked('old-giants'),
+  saltPans: marked('salters-isle'),
+  hotSprings: marked('kettles'),
+  poppies: marked('poppy-flats'),
+  boulder: marked('floodmark'),
+  cairn: marked('pims-cairn', 'brewers-grave'),
 };
+
+export type SiteKind = keyof typeof SITES;
 
 export const toSite = distanceTo(Object.values(SITES).flat());

@@ -5,7 +5,16 @@ import { curveThrough, distance } from '../maths/lines';
 import { lerp, ramp } from '../maths/numbers';
 import { noiseFor } from '../maths/random';
 import { PLACES } from './gazetteer';
-import { FROZEN_LAKE, ISLES, MAINLAND, RANGES, TARN, TARN_ISLAND, VOLCANO } from './outlines';
+import {
+  FROZEN_LAKE,
+  ISLES,
+  MAINLAND,
+  MERES,
+  RANGES,
+  TARN,
+  TARN_ISLAND,
+  VOLCANO,
+} from './outlines';
 import { byRegion, regionAt } from './regions';
 import { HIGHWAYS, RIVERS, TRAILS } from './routes';
 
@@ -63,10 +72,13 @@ export const pools: Field = (x, y) => {
   return wet + poolNoise(x, y * 1.7) - 1.5 * ramp(room, 70, 0);
 };
 
+const meres = roughened('meres', depthInside(MERES), 200, 9);
+
 /** Roughly how far a point is from open water of any kind; negative in it. */
 export const dry: Field = (x, y) => {
   const inland = land(x, y);
-  return inland < 0 ? inland : Math.min(inland, -tarn(x, y), -rivers(x, y), -pools(x, y) * 70);
+  if (inland < 0) return inland;
+  return Math.min(inland, -tarn(x, y), -meres(x, y), -rivers(x, y), -pools(x, y) * 70);
 };
 
 const woodNoise = noiseFor('woods', 760, 3);

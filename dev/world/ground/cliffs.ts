@@ -34,7 +34,7 @@ export function paintCliffs(pen: Pen) {
   for (const ring of WATERLINE) pen.stroke(ring, faded(FOAM, 0.55), 11);
   SHORELINE.forEach((ring, index) => {
     const foot = WATERLINE[index] ?? ring;
-    pen.stroke(foot, faded(INK, 0.85), 4);
+    pen.stroke(foot, faded(INK, 0.7), 3);
     for (const at of range(0, ring.length - 1, FACET)) {
       paintFacet(pen, ring.slice(at, at + FACET + 1), foot.slice(at, at + FACET + 1));
     }

@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import { faded } from '../drawing/colour';
 import type { Pen } from '../drawing/pen';
 import { polylines } from '../drawing/shapes';
-import { middleOf, type Plot, PLOTS } from '../geography/farms';
+import { isLongAcre, middleOf, type Plot, PLOTS } from '../geography/farms';
 import { closed, type Line, segments, towards } from '../maths/lines';
 import { randomFor } from '../maths/random';
 
@@ -19,29 +19,15 @@ const BARLEY: Crop = { soil: '#F2E09A', rows: '#D9BF6C', width: 2.4, dashes: [9,
 const PLOUGHED: Crop = { soil: '#C39A63', rows: '#A17848', width: 3.4 };
 const CABBAGES: Crop = { soil: '#B99A62', rows: '#5E9A48', width: 6.5, dashes: [0.1, 9] };
 const BEANS: Crop = { soil: '#A9C860', rows: '#7FAA48', width: 3.4 };
-const LAVENDER: Crop = { soil: '#D3C4D8', rows: '#A283CF', width: 5.5, dashes: [2, 6] };
+const LAVENDER: Crop = { soil: '#D8CCC4', rows: '#AB8CC4', width: 5.5, dashes: [2, 6] };
+
+const COMMON = [WHEAT, WHEAT, BARLEY, BEANS] as const;
+const SOWN = [...COMMON, ...COMMON, ...COMMON, PLOUGHED, CABBAGES, LAVENDER] as const;
 
 const random = randomFor('crops');
 
 export function paintFields(pen: Pen) {
-  for (const plot of PLOTS) {
-    paintCrop(
-      pen,
-      plot,
-      random.pick([
-        WHEAT,
-        WHEAT,
-        WHEAT,
-        BARLEY,
-        BARLEY,
-        BEANS,
-        BEANS,
-        PLOUGHED,
-        CABBAGES,
-        LAVENDER,
-      ]),
-    );
-  }
+  for (const plot of PLOTS) paintCrop(pen, plot, isLongAcre(plot) ? BARLEY : random.pick(SOWN));
   for (const edge of PLOTS.flatMap((plot) => segments(closed(plot)))) {
     if (random.chance(0.3)) paintHedge(pen, edge);
   }

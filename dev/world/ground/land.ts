@@ -79,5 +79,5 @@ export function paintLand(pen: Pen) {
     paintGrain(pen);
     for (const ring of SHORELINE) pen.stroke(ring, '#FFF6CF55', 12);
   });
-  for (const ring of SHORELINE) pen.stroke(ring, faded(INK, 0.92), 3);
+  for (const ring of SHORELINE) pen.stroke(ring, faded(INK, 0.92), 2.8);
 }

@@ -25,7 +25,7 @@ export function paintLava(pen: Pen, flows: readonly Line[], width: number) {
 
 export function paintFissures(pen: Pen) {
   const random = randomFor('fissures');
-  const fissures = scatter(random, 130, (x, y) => (ash(x, y) > 0.4 ? 0.7 : 0))
+  const fissures = scatter(random, 130, (x, y) => (ash(x, y) > 0.4 ? 0.4 : 0))
     .map((start) => crack(random, start, random.between(16, 36)))
     .filter((fissure) => fissure.every(({ x, y }) => room(x, y) > 20));
   paintLava(pen, fissures, 7);

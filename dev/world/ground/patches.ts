@@ -1,6 +1,7 @@
 import type { Pen } from '../drawing/pen';
 import { polylines } from '../drawing/shapes';
 import { ash, heather, snow } from '../geography/cover';
+import { byRegion } from '../geography/regions';
 import { offshore } from '../geography/shoreline';
 import { contoursOf } from '../maths/contours';
 import type { Field } from '../maths/field';
@@ -29,6 +30,13 @@ const PATCHES: Patch[] = [
   },
   { field: (x, y) => mottle(y * 2.1, x), layers: [[0.45, '#1F54301A']] },
   {
+    field: streaksIn(byRegion({ fen: 0.6 }, -0.4)),
+    layers: [
+      [0.1, '#DDEFD81F'],
+      [0.5, '#E8F4E62E'],
+    ],
+  },
+  {
     field: heather,
     layers: [
       [-0.12, '#AE82A84D'],
@@ -54,7 +62,7 @@ const PATCHES: Patch[] = [
     field: ash,
     layers: [
       [-0.16, '#54464C4D'],
-      [0.04, '#5C5058A0'],
+      [0.04, '#6A5E649C'],
     ],
   },
   {
@@ -66,7 +74,7 @@ const PATCHES: Patch[] = [
   },
 ];
 
-/** Washes with hard edges: sunlit grass, heather, snow and ash. */
+/** Washes with hard edges: sunlit grass, fen mist, heather, snow and ash. */
 export function paintPatches(pen: Pen) {
   for (const { field, layers } of PATCHES) {
     const above = contoursOf((x, y) => (offshore(x, y) > 40 ? -1 : field(x, y)), 8);

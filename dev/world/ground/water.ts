@@ -16,7 +16,7 @@ const OPEN_SEA = pigment('#1F5673');
 const SHALLOWS = pigment('#7CCBCB');
 const SHELF = pigment('#3F9DB4');
 const DEEPS = pigment('#2A7394');
-const PEAT_WATER = pigment('#4F9A94');
+const PEAT_WATER = pigment('#3F8C8C');
 const LAGOON = pigment('#6FDCC8');
 
 const RIPPLES = [
@@ -77,8 +77,8 @@ function paintWaves(pen: Pen) {
   ] as const;
   const odds: Field = (x, y) =>
     offshore(x, y) > 230 ? ramp(swell(y, x), -0.8, 0.8) * ramp(toEdge(x, y), 60, 500) * 0.7 : 0;
-  for (const point of scatter(random, 170, odds)) {
-    const foam = faded(FOAM, random.between(0.14, 0.34));
+  for (const point of scatter(random, 150, odds)) {
+    const foam = faded(FOAM, random.between(0.2, 0.45));
     pen.at(point, () => pen.stroke(random.pick(crests), foam, 2.6), random.between(0.8, 1.3));
   }
 }

@@ -47,3 +47,18 @@ export const gulls: Drawing = (pen) => {
   const wings = 'q9-9 16 1q7-10 16-4';
   pen.stroke(`M-50 0${wings}M0-26${wings}M14 18${wings}`, SNOW, 3);
 };
+
+export const goose: Drawing = (pen) => {
+  pen.stroke('M-1 0v-5M3 0v-5M9-21l5 1', '#E98A2C', 2);
+  pen.solid('M-11-13Q-2-11 4-13V-21Q7-26 10-21L9-9Q0 2-11-13Z', SNOW, INK, 1.1);
+};
+
+export const mammoth: Drawing = (pen) => {
+  pen.fill(ellipse(5, 0, 34, 6), SHADOW);
+  pen.solid(
+    'M-26 0Q-32-34-6-40Q4-48 12-43Q28-50 30-28Q30-12 36-8Q26-4 23-22L15-18V0H5V-12H-14V0Z',
+    pen.gradient(-46, 0, ['#AE7748', '#6E4630']),
+  );
+  pen.stroke('M12-38Q4-32 12-25M22-34h0.1M-18-24v6M-9-28v7M-1-23v6', INK, 1.4);
+  pen.rod('M23-23Q36-14 42-28', SNOW, 2);
+};

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 
 import { type Drawing, type Figure, stand } from '../drawing/figure';
 import { stamps } from '../drawing/stamps';
-import { room } from '../geography/cover';
+import { room, snow } from '../geography/cover';
 import { farmed } from '../geography/farms';
 import type { RegionId } from '../geography/gazetteer';
 import { byRegion, regionAt } from '../geography/regions';
@@ -12,7 +12,7 @@ import { moved } from '../maths/lines';
 import { lerp, ramp } from '../maths/numbers';
 import { noiseFor, randomFor } from '../maths/random';
 import { scatter } from '../maths/scatter';
-import { broadleaf, conifer, deadTree, poplar, willow } from './trees';
+import { appleTree, broadleaf, conifer, deadTree, poplar, willow } from './trees';
 
 const random = randomFor('forests');
 const species = (variant: () => Drawing) => stamps(random, 100, variant);
@@ -52,7 +52,7 @@ const SPECIES: Record<RegionId, Drawing[]> = {
     species(() => poplar(random, '#5C9A48')),
     leafy('#63A546'),
     leafy('#8ABA4A'),
-    leafy('#F3B5C2'),
+    species(() => appleTree(random)),
   ],
   cinderhorn: [species(() => deadTree(random, '#40343A'))],
   saltwrack: [leafy('#6FA862'), species(() => poplar(random, '#4C8C62'))],
@@ -60,13 +60,13 @@ const SPECIES: Record<RegionId, Drawing[]> = {
 
 const stands = noiseFor('stands', 560, 2);
 const strays = byRegion(
-  { saltwrack: 0.16, cinderhorn: 0.07, fen: 0.07, rimefell: 0.05, cairnmoor: 0.008 },
+  { saltwrack: 0.11, cinderhorn: 0.07, fen: 0.07, rimefell: 0.05, cairnmoor: 0.008 },
   0.03,
 );
 
 const odds: Field = (x, y) => {
-  if (room(x, y) < 16 || room(x, y - 36) < 8 || toRoad(x, y - 60) < 22 || farmed(x, y) > 0)
-    return 0;
+  const hidesSomething = room(x, y - 36) < 8 || toRoad(x, y - 60) < 22;
+  if (hidesSomething || room(x, y) < 16 || farmed(x, y) > 0) return 0;
   return (
     lerp(strays(x, y), 0.95, ramp(woods(x, y), -0.12, 0.12)) * ramp(mountains(x, y - 50), 50, -40)
   );
@@ -74,7 +74,8 @@ const odds: Field = (x, y) => {
 
 export function forests(): Figure[] {
   return scatter(random, 50, odds).flatMap((foot) => {
-    const kinds = SPECIES[regionAt(moved(foot, random.spread(130), random.spread(130)))];
+    const nearby = regionAt(moved(foot, random.spread(130), random.spread(130)));
+    const kinds = SPECIES[snow(foot.x, foot.y) > -0.1 ? 'rimefell' : nearby];
     const share = clamp(0.5 + stands(foot.x, foot.y) * 0.4 + random.spread(0.2), 0, 0.99);
     const tree = kinds[Math.floor(share * kinds.length)];
     const size = lerp(0.88, 1.1, ramp(woods(foot.x, foot.y), 0, 0.6)) * random.between(0.82, 1.18);

@@ -6,9 +6,10 @@ import type { RegionId } from '../geography/gazetteer';
 import { VOLCANO } from '../geography/outlines';
 import { regionAt } from '../geography/regions';
 import { offshore } from '../geography/shoreline';
+import { toSite } from '../geography/sites';
 import { hills, ice, mountains, toPlace, toRoad, woods } from '../geography/terrain';
 import type { Field } from '../maths/field';
-import { distance } from '../maths/lines';
+import { distance, type Line, line, moved } from '../maths/lines';
 import { lerp, ramp } from '../maths/numbers';
 import { randomFor } from '../maths/random';
 import { scatter } from '../maths/scatter';
@@ -49,21 +50,21 @@ const HEATH = '#A67CA0';
 const LOWEST_PEAK = 85;
 
 function rockAt(point: Point): Rock {
-  if (snow(point.x, point.y) > 0) return GLACIAL;
+  if (snow(point.x, point.y - 200) > 0) return GLACIAL;
   return regionAt(point) === 'cinderhorn' ? BASALT : GRANITE;
 }
 
-/** Whether a peak would keep its foot on land, and hide no road or place. */
-function fits({ x, y }: Point, height: number): boolean {
-  const isClear = (east: number, up: number) => {
-    const at = [x + east * height, y - up * height] as const;
-    return toRoad(...at) > 30 && toPlace(...at) > 0 && ice(...at) < 0;
-  };
-  return (
-    [-0.8, -0.4, 0, 0.4, 0.8].every(
-      (east) => offshore(x + east * height, y) < -24 && isClear(east, 0),
-    ) && [0.5, 0.9].every((up) => isClear(0, up))
-  );
+/** Points along a peak's foot and over its face, as shares of its height. */
+const FOOT = line([-0.9, 0.1, -0.4, 0.1, 0, 0.1, 0.4, 0.1, 0.9, 0.1]);
+const FACE = line([-0.55, -0.2, 0, -0.2, 0.55, -0.2, -0.3, -0.5, 0.3, -0.5, 0, -0.55, 0, -0.9]);
+
+const isOnLand = ({ x, y }: Point) => offshore(x, y) < -12;
+const hidesNothing = ({ x, y }: Point) =>
+  toRoad(x, y) > 30 && toPlace(x, y) > 0 && toSite(x, y) > 70 && ice(x, y) < 0;
+
+function fits(foot: Point, height: number): boolean {
+  const placed = (points: Line) => points.map(({ x, y }) => moved(foot, x * height, y * height));
+  return placed(FOOT).every(isOnLand) && placed([...FOOT, ...FACE]).every(hidesNothing);
 }
 
 export function peaks(): Figure[] {

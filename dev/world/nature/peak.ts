@@ -30,7 +30,7 @@ function flank(random: Random, summit: Point, reach: number): Line {
   const out = random.between(0.26, 0.5);
   const up = 1 - out * random.between(1.05, 1.3);
   const shoulder = at(out + random.between(0.08, 0.14), up + random.between(-0.04, 0.07));
-  const corners = [summit, at(out, up), shoulder, at(0.8, 0.14), at(1, 0)];
+  const corners = [summit, at(out, up), shoulder, at(0.8, 0.1), at(1.1, -0.14)];
   return jagged(random, jagged(random, corners, 0.09), 0.1);
 }
 

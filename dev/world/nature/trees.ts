@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import { faded, lit, mix, shaded, SHADOW, SNOW } from '../drawing/colour';
 import type { Drawing } from '../drawing/figure';
 import { billow, ellipse, repeated } from '../drawing/shapes';
-import { type Line, line, moved } from '../maths/lines';
+import { type Line, line, moved, oval } from '../maths/lines';
 import type { Random } from '../maths/random';
 
 const BARK = '#7A5236';
@@ -62,6 +62,17 @@ export function broadleaf(random: Random, leaf: string, bark = BARK): Drawing {
     pen.fill(ellipse(10, -1, 27, 8), SHADOW);
     pen.solid('M-5 1Q-2-6-3-24H3Q2-6 5 1Z', bark, inkFor(leaf), 1.4);
     crown(pen);
+  };
+}
+
+export function appleTree(random: Random): Drawing {
+  const tree = broadleaf(random, '#7DB248');
+  const apples = oval(0, -36, 16, 13, 7).map(({ x, y }) =>
+    ellipse(x + random.spread(4), y + random.spread(5), 2.8),
+  );
+  return (pen) => {
+    tree(pen);
+    for (const apple of apples) pen.solid(apple, '#E5402C', '#7A2018', 0.8);
   };
 }
 

@@ -1,4 +1,4 @@
-import { type Drawing, type Figure, mirrored, stand } from '../drawing/figure';
+import { type Drawing, type Figure, mirrored, stand, standAll } from '../drawing/figure';
 import { stamps } from '../drawing/stamps';
 import { ash, heather, room, snow } from '../geography/cover';
 import { farmed } from '../geography/farms';
@@ -83,5 +83,5 @@ export function lilyPads(): Figure[] {
   const pads = stamps(random, 56, () => lilies(random));
   const odds: Field = (x, y) =>
     offshore(x, y) > 16 && land(x, y) > 60 ? stillness(x, y) * ramp(offshore(x, y), 110, 50) : 0;
-  return scatter(random, 44, odds).map(({ x, y }) => stand(pads, x, y));
+  return standAll(scatter(random, 44, odds), () => pads);
 }

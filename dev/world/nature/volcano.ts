@@ -3,7 +3,7 @@ import { faded } from '../drawing/colour';
 import type { Drawing } from '../drawing/figure';
 import { ellipse, ribbon } from '../drawing/shapes';
 import { paintLava } from '../ground/lava';
-import { along, curveThrough, jagged, line, moved, reversed } from '../maths/lines';
+import { along, curveThrough, jagged, line, moved, ORIGIN, reversed } from '../maths/lines';
 import { randomFor } from '../maths/random';
 
 const CRATER = 105;
@@ -42,7 +42,7 @@ const spills = [
   line([-92, 180, -52, 250, -44, 330]),
   line([78, 18, 112, 90, 160, 170]),
 ];
-const plume = smoke(random, '#766A72');
+const plume = smoke(random, '#B5A8A8');
 
 /** The Cinderhorn, with its crater at the origin. */
 export const volcano: Drawing = (pen) => {
@@ -71,5 +71,5 @@ export const volcano: Drawing = (pen) => {
   pen.fill(ellipse(0, 12, 78, 21), '#FF8F24');
   pen.fill(ellipse(-4, 13, 52, 12), '#FFE680');
   pen.at({ x: 6, y: -6 }, plume, 5);
-  pen.glow({ x: 0, y: 0 }, 280, '#FF7A22', 0.55);
+  pen.glow(ORIGIN, 240, '#FF7A22', 0.55);
 };

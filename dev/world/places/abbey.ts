@@ -1,7 +1,7 @@
 import { house } from '../buildings/house';
 import { broken, spire, tower } from '../buildings/tower';
 import { crumbling, type Elevation, wall } from '../buildings/wall';
-import { type Figure, stand } from '../drawing/figure';
+import { type Figure, stand, standAll } from '../drawing/figure';
 import { ellipse, pointedArch } from '../drawing/shapes';
 import { line, oval } from '../maths/lines';
 import { randomFor } from '../maths/random';
@@ -39,12 +39,10 @@ export function drownedAbbey(): Figure[] {
     stand(willow(random, '#8DB862'), -204, 30, 1.2),
     stand(poplar(random, '#3F8A4B'), 206, 6, 1.1),
     stand(poplar(random, '#3F8A4B'), -90, -84, 1.1),
-    ...line([50, 84, 78, 74, 106, 84, 72, 104, 134, 70]).map(({ x, y }) =>
-      stand(rock(random, 6, 17, LIMESTONE), x, y),
+    ...standAll(line([50, 84, 78, 74, 106, 84, 72, 104, 134, 70]), () =>
+      rock(random, 6, 17, LIMESTONE),
     ),
-    ...line([-164, 44, 6, 62, 170, 44]).map(({ x, y }) =>
-      stand(bush(random, '#5C9E4A'), x, y, 1.2),
-    ),
+    ...standAll(line([-164, 44, 6, 62, 170, 44]), () => bush(random, '#5C9E4A'), 1.2),
     // The cloister and its bell tower lie under the Tarn.
     stand(
       awash(tower({ radius: 24, height: 30, stone: LIMESTONE, crown: spire(VERDIGRIS, 3) }), 26),
@@ -52,8 +50,8 @@ export function drownedAbbey(): Figure[] {
       110,
     ),
     stand(awash(tower({ radius: 22, height: 40, stone: LIMESTONE, crown: broken }), 24), -350, 130),
-    ...line([-170, 226, -104, 250, -36, 262, 180, 232, 246, 204]).map(({ x, y }) =>
-      stand(awash(column(random, LIMESTONE), 11), x, y),
+    ...standAll(line([-170, 226, -104, 250, -36, 262, 180, 232, 246, 204]), () =>
+      awash(column(random, LIMESTONE), 11),
     ),
   ];
 }

@@ -1,8 +1,8 @@
 import { paintPlanks } from '../buildings/crossings';
 import { house } from '../buildings/house';
 import { type Crown, spire, tower } from '../buildings/tower';
-import { BANNER, DOORWAY, faded, INK, LAMPLIGHT, SHADOW, SNOW, TIMBER } from '../drawing/colour';
-import { type Drawing, type Figure, stand } from '../drawing/figure';
+import { BANNER, DOORWAY, faded, INK, SHADOW, SNOW, TIMBER } from '../drawing/colour';
+import { type Drawing, type Figure, stand, standAll } from '../drawing/figure';
 import type { Pen } from '../drawing/pen';
 import { ellipse, repeated, upright } from '../drawing/shapes';
 import { along, line, moved } from '../maths/lines';
@@ -10,12 +10,12 @@ import { randomFor } from '../maths/random';
 import { rock } from '../nature/rocks';
 import { hull, rowingBoat } from '../sea/boats';
 
-/** Each runs from the shore out. */
+/** Each has a boat tied up at its far end. */
 const JETTIES = [
   line([3200, 6950, 3170, 7110]),
   line([3370, 6900, 3420, 7070]),
   line([3740, 4190, 3790, 4040]),
-  line([1990, 4570, 2030, 4680]),
+  line([1770, 4470, 2050, 4446]),
 ];
 
 export function paintJetties(pen: Pen) {
@@ -26,17 +26,12 @@ export function paintJetties(pen: Pen) {
 }
 
 const lantern: Crown = (pen, radius, stone) => {
-  const beam = pen.gradient(-420, 0, [faded(LAMPLIGHT, 0), faded('#FFF3B8', 0.8)]);
-  pen.at({ x: 0, y: -16 }, () => {
-    for (const angle of [-1.7, 1.44]) pen.turned(angle, () => pen.fill('M0 0L-62-420H62Z', beam));
-  });
   pen.solid(ellipse(0, 0, radius * 1.5, radius * 0.55), '#55505E');
   pen.solid(
     repeated(-10, 11, 10, (x) => upright(x, 0, 10, 30)),
-    '#FFF0A8',
+    '#CDE9F0',
   );
   pen.at({ x: 0, y: -32 }, () => spire(BANNER, 1.5)(pen, radius, stone));
-  pen.glow({ x: 0, y: -16 }, 90, LAMPLIGHT, 0.7);
 };
 
 export function wrackLight(): Figure[] {
@@ -75,8 +70,8 @@ export function marigoldWreck(): Figure[] {
   };
   return [
     stand(wreck, 0, 0, 1.7),
-    ...line([-96, 14, 70, 12, 104, 2, -56, 26]).map(({ x, y }) =>
-      stand(rock(random, 17, random.between(14, 32)), x, y),
+    ...standAll(line([-96, 14, 70, 12, 104, 2, -56, 26]), () =>
+      rock(random, 17, random.between(14, 32)),
     ),
   ];
 }

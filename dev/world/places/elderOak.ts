@@ -1,6 +1,6 @@
 import { faded, INK, LAMPLIGHT, SHADOW } from '../drawing/colour';
 import { type Drawing, type Figure, stand } from '../drawing/figure';
-import { ellipse, pointedArch, repeated } from '../drawing/shapes';
+import { ellipse, pointedArch } from '../drawing/shapes';
 import { line, oval, reversed } from '../maths/lines';
 import { randomFor } from '../maths/random';
 import { foliage } from '../nature/trees';
@@ -16,16 +16,8 @@ const LANTERNS = line([-176, -104, -96, -96, 104, -100, 184, -98]);
 
 export function elderOak(): Figure[] {
   const random = randomFor('elder oak');
-  const fallen = repeated(
-    0,
-    150,
-    1,
-    () =>
-      `M${random.spread(110) + random.spread(110)} ${random.spread(40) + random.spread(40)}l4-1`,
-  );
   const oak: Drawing = (pen) => {
     pen.fill(ellipse(30, 6, 220, 70), SHADOW);
-    pen.stroke(fallen, '#F7CF4A', 4);
     pen.rounded(TRUNK, '#96683F', 'M24 60Q4-40 20-200', () =>
       pen.stroke(
         'M-60 14Q-24-30-32-96M-14-60Q-8-100-6-150M30 6Q20-50 38-104',

@@ -3,11 +3,12 @@ import { PLACES } from '../geography/gazetteer';
 import { VOLCANO } from '../geography/outlines';
 import { volcano } from '../nature/volcano';
 import { drownedAbbey } from './abbey';
+import { BEACONS } from './beacons';
 import { marigoldWreck, wrackLight } from './coast';
 import { countryside } from './countryside';
 import { elderOak } from './elderOak';
 import { oldFoundry } from './foundry';
-import { beacon, frozenGate, kingsBarrow, nineSisters } from './monuments';
+import { frozenGate, kingsBarrow, nineSisters } from './monuments';
 import { brokenAqueduct, sunkenTollhouse } from './ruins';
 import { settle } from './settle';
 import { wickhamWalls, wolfstoneKeep } from './strongholds';
@@ -20,11 +21,10 @@ function cinderhorn(): Figure {
 }
 
 export function places(): Figure[] {
-  const beacons = Object.values(PLACES).filter(({ kind }) => kind === 'beacon');
   return [
     ...TOWNS.flatMap(settle),
     ...wickhamWalls(),
-    ...beacons.flatMap((place) => around(place, beacon())),
+    ...BEACONS,
     ...around(PLACES['drowned-abbey'], drownedAbbey()),
     ...around(PLACES['frozen-gate'], frozenGate()),
     ...around(PLACES['nine-sisters'], nineSisters()),

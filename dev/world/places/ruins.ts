@@ -1,10 +1,10 @@
 import { house } from '../buildings/house';
 import { broken, spire, tower } from '../buildings/tower';
 import { crumbling, type Elevation, wall } from '../buildings/wall';
-import { BANNER, faded, FOAM, INK, lit, SNOW, STONE, TIMBER } from '../drawing/colour';
-import { type Drawing, type Figure, scene, stand } from '../drawing/figure';
-import { billow, repeated, roundArch } from '../drawing/shapes';
-import { closed, curveThrough, line } from '../maths/lines';
+import { BANNER, DOORWAY, faded, FOAM, INK, lit, SNOW, STONE, TIMBER } from '../drawing/colour';
+import { type Drawing, type Figure, scene, stand, standAll } from '../drawing/figure';
+import { billow, repeated, roundArch, upright } from '../drawing/shapes';
+import { line } from '../maths/lines';
 import { type Random, randomFor } from '../maths/random';
 import { bush, lilies, reeds } from '../nature/plants';
 import { rock } from '../nature/rocks';
@@ -29,6 +29,19 @@ export function waysideRuin(random: Random): Drawing {
   ]);
 }
 
+export function mine(random: Random): Drawing {
+  const adit: Drawing = (pen) => {
+    pen.fill(upright(0, 0, 28, 30), DOORWAY);
+    pen.rod('M-15 0V-30M15 0V-30M-20-31H20', lit(TIMBER), 4);
+  };
+  return scene([
+    stand(rock(random, 30, 44), 38, -8),
+    stand(rock(random, 48, 66), -4, -4),
+    stand(adit, -6, 4),
+    ...standAll(line([-54, 12, 34, 18, 52, 12]), () => rock(random, 10, 12)),
+  ]);
+}
+
 const arcade: Elevation = (length) =>
   `M0 0V-132H${length - 26}v14h12v22h-8v20h14v30h8V0Z` +
   repeated(32, length - 24, 54, (x) => roundArch(x, 0, 36, 72)) +
@@ -50,22 +63,15 @@ export function brokenAqueduct(): Figure[] {
   return [
     wall({ x: -270, y: -26 }, { x: -50, y: 14 }, arcade, sandstone, 14),
     wall({ x: 270, y: 66 }, { x: 40, y: 28 }, arcade, sandstone, 14),
-    stand(cascade, 6, 48),
-    ...line([-44, 46, -72, 60, 52, 76, -20, -20]).map(({ x, y }) =>
-      stand(rock(random, 13, 14, sandstone), x, y),
-    ),
-    ...line([-262, -10, -156, 8, 156, 60]).map(({ x, y }) =>
-      stand(bush(random, '#5C9E4A'), x, y, 1.3),
-    ),
+    stand(cascade, -4, 44),
+    ...standAll(line([-44, 46, -72, 60, 52, 76, -20, -20]), () => rock(random, 13, 14, sandstone)),
+    ...standAll(line([-262, -10, -156, 8, 156, 60]), () => bush(random, '#5C9E4A'), 1.3),
   ];
 }
 
 export function sunkenTollhouse(): Figure[] {
   const random = randomFor('tollhouse');
   const [stone, roof] = ['#C4C2A4', '#8A5F4A'];
-  const mere = curveThrough(
-    closed(line([-140, 0, -90, -48, 20, -58, 116, -30, 124, 22, 40, 58, -80, 50])),
-  );
   const building = scene([
     stand(tower({ radius: 23, height: 122, stone, crown: spire(roof) }), -40, 14),
     stand(
@@ -83,7 +89,6 @@ export function sunkenTollhouse(): Figure[] {
     ),
   ]);
   const sinking: Drawing = (pen) => {
-    pen.solid(mere, '#5AA59F', INK, 3);
     pen.stroke('M-84 12Q0 50 90 10M-60 36Q0 56 56 36', faded(FOAM, 0.6), 2.4, [40, 10]);
     pen.within('M-150-260H150V-10Q0 56-150-10Z', () => pen.turned(-0.16, building));
   };
@@ -95,9 +100,7 @@ export function sunkenTollhouse(): Figure[] {
   return [
     stand(sinking, 0, 0),
     stand(tollBar, 146, 34),
-    ...line([-128, 26, -96, 56, 92, 52, 112, 44]).map(({ x, y }) =>
-      stand(reeds(random), x, y, 1.2),
-    ),
-    ...line([-104, 4, 98, 6]).map(({ x, y }) => stand(lilies(random), x, y)),
+    ...standAll(line([-128, 26, -96, 56, 92, 52, 112, 44]), () => reeds(random), 1.2),
+    ...standAll(line([-104, 4, 98, 6]), () => lilies(random)),
   ];
 }

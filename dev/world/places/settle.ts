@@ -1,10 +1,11 @@
 import type { Point } from '@/lib/geometry';
 
 import { house } from '../buildings/house';
-import { faded, shaded } from '../drawing/colour';
+import { well } from '../buildings/props';
+import { faded, lit, shaded } from '../drawing/colour';
 import { around, type Figure, stand } from '../drawing/figure';
 import type { Pen } from '../drawing/pen';
-import { repeated } from '../drawing/shapes';
+import { ellipse, repeated } from '../drawing/shapes';
 import { PLACES } from '../geography/gazetteer';
 import { offshore } from '../geography/shoreline';
 import { toRoad } from '../geography/terrain';
@@ -32,7 +33,8 @@ export function settle({ id, roofs, sights, ...style }: Town): Figure[] {
   for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
     const plot = somewhereIn(random, place);
     const { x, y } = plot;
-    if (toRoad(x, y - 8) < 34 || offshore(x, y) > -30) continue;
+    const isFlooded = offshore(x, y) > -30 && !style.stilts;
+    if (isFlooded || toRoad(x, y - 8) < 34) continue;
     if ([place, ...built].some((other) => crowds(plot, other))) continue;
     const home = house({
       ...style,
@@ -61,5 +63,22 @@ export function paintPaving(pen: Pen) {
       return `M${x} ${y}h4m3 4h3`;
     });
     pen.stroke(cobbles, shaded(paving, 0.14), 2.6);
+  }
+}
+
+/** A flagged square where a town's roads meet. */
+export function paintSquares(pen: Pen) {
+  for (const { id, paving, stilts } of TOWNS) {
+    if (stilts) continue;
+    const { x, y } = PLACES[id];
+    const joints = shaded(paving, 0.3);
+    pen.solid(ellipse(x, y, 46, 46 * SLANT), lit(paving), joints, 2.4);
+    pen.stroke(
+      repeated(18, 44, 10, (ring) => ellipse(x, y, ring, ring * SLANT)),
+      faded(joints, 0.5),
+      3,
+      [5, 7],
+    );
+    pen.at({ x, y: y + 4 }, well);
   }
 }

@@ -1,6 +1,7 @@
 import { house } from '../buildings/house';
 import { battlements, broken, flaggedSpire, spire, tower } from '../buildings/tower';
 import { crenellated, crumbling, gated, wall } from '../buildings/wall';
+import { TILE } from '../drawing/colour';
 import { type Drawing, type Figure, scene, stand } from '../drawing/figure';
 import { PLACES } from '../geography/gazetteer';
 import { toRoad } from '../geography/terrain';
@@ -28,7 +29,7 @@ const WICKHAM_TOWERS = line([
 export function wickhamWalls(): Figure[] {
   const { x, y } = PLACES['wickham-cross'];
   const corners = WICKHAM_TOWERS.map((corner) => moved(corner, x, y));
-  const turret = tower({ radius: 17, height: 54, crown: spire('#CF5A3A') });
+  const turret = tower({ radius: 17, height: 54, crown: spire(TILE) });
   const walls = segments(closed(corners)).map(([from, to]) => {
     const middle = towards(from, to, 0.5);
     return wall(from, to, toRoad(middle.x, middle.y) < 30 ? gated(42) : crenellated(28));

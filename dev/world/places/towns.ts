@@ -1,8 +1,7 @@
-import { flame } from '../buildings/fire';
 import { house, type HouseStyle } from '../buildings/house';
 import { logPile, stake, stall } from '../buildings/props';
-import { battlements, flaggedSpire, spire, tower } from '../buildings/tower';
-import { BANNER, SNOW, TIMBER } from '../drawing/colour';
+import { battlements, flaggedSpire, tower } from '../buildings/tower';
+import { BANNER, PLASTER, SLATE, SNOW, TILE, TIMBER } from '../drawing/colour';
 import { type Figure, stand } from '../drawing/figure';
 import type { PlaceId } from '../geography/gazetteer';
 import { oval } from '../maths/lines';
@@ -22,7 +21,6 @@ export interface Town extends Omit<HouseStyle, 'roof'> {
 
 const random = randomFor('town sights');
 
-const PLASTER = '#F8ECD0';
 const hall = (style: HouseStyle) => house({ ...style, length: 76, width: 40, height: 34 });
 const steeple = (roof: string, stone: string) =>
   tower({ radius: 19, height: 96, stone, crown: flaggedSpire(roof) });
@@ -32,7 +30,7 @@ export const TOWNS: Town[] = [
     id: 'wickham-cross',
     wall: PLASTER,
     walling: 'timbered',
-    roofs: ['#CF5A3A', '#DE7A45', '#B94A38'],
+    roofs: [TILE, '#DE7A45', '#B94A38'],
     paving: '#E4D2A6',
     sights: [
       stand(keep('#E9DFC9', '#3F6FA8'), -96, -70),
@@ -59,13 +57,13 @@ export const TOWNS: Town[] = [
   },
   {
     id: 'eelmarket',
-    wall: '#A88F68',
+    wall: '#BFA47A',
     walling: 'logs',
     stilts: 15,
-    roofs: ['#C9B268', '#B09A58', '#9AA05A'],
-    paving: '#6FA596',
+    roofs: ['#E2C878', '#CDAE62', '#B9844E'],
+    paving: '#A9A672',
     sights: [
-      stand(hall({ wall: '#A88F68', roof: '#C9B268', walling: 'logs', stilts: 18 }), 0, -44),
+      stand(hall({ wall: '#BFA47A', roof: '#C9B268', walling: 'logs', stilts: 18 }), 0, -44),
       stand(stall('#3E948C'), -46, 36),
     ],
   },
@@ -86,7 +84,7 @@ export const TOWNS: Town[] = [
     id: 'highcairn',
     wall: '#CFCABD',
     walling: 'stone',
-    roofs: ['#66728C', '#7C86A0', '#565F7A'],
+    roofs: [SLATE, '#7C86A0', '#565F7A'],
     paving: '#C9C0AA',
     sights: [
       stand(tower({ radius: 33, height: 136, stone: '#CFCABD', crown: battlements }), 4, -50),
@@ -124,7 +122,6 @@ export const TOWNS: Town[] = [
     paving: '#D9D2C6',
     sights: [
       stand(steeple('#A3482F', TIMBER), -48, -44),
-      stand(flame, 0, 4, 0.55),
       ...oval(0, 0, 196, 150, 124)
         .filter(({ x }) => x < 16 || x > 110)
         .map(({ x, y }) => stand(stake, x, y)),

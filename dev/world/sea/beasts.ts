@@ -55,3 +55,10 @@ export const serpent: Drawing = (pen) => {
   splash(pen, -88, 24);
   splash(pen, 224, 16);
 };
+
+/** Something large, just under the surface. */
+export const pike: Drawing = (pen) => {
+  const body =
+    'M-70 0Q-40-16 0-12l16-12l6 14L50-2L72-16L66 2L74 18L48 6L20 11l-8 11l-8-10Q-40 14-70 0Z';
+  pen.fill(body, faded(DEEP_INK, 0.34));
+};

@@ -5,7 +5,7 @@ import type { Pen } from '../drawing/pen';
 import { ellipse } from '../drawing/shapes';
 import { TURN } from '../maths/numbers';
 
-const CENTRE = { x: 5660, y: 7620 };
+const CENTRE = { x: 5580, y: 7620 };
 const GILT = '#F3DFA8';
 const NAVY = '#173E58';
 

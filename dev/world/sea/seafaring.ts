@@ -1,5 +1,5 @@
 import { BANNER, SNOW } from '../drawing/colour';
-import { type Drawing, type Figure, mirrored, stand } from '../drawing/figure';
+import { type Drawing, type Figure, mirrored, stand, standAll } from '../drawing/figure';
 import { byRegion } from '../geography/regions';
 import { offshore } from '../geography/shoreline';
 import { land } from '../geography/terrain';
@@ -11,7 +11,7 @@ import { noiseFor, randomFor } from '../maths/random';
 import { scatter } from '../maths/scatter';
 import { gulls } from '../nature/animals';
 import { awash, rock } from '../nature/rocks';
-import { serpent, whale } from './beasts';
+import { pike, serpent, whale } from './beasts';
 import { ship, skiff } from './boats';
 
 const random = randomFor('sea');
@@ -23,7 +23,8 @@ const SIGHTS = [
   stand(ship(), 5980, 880, 1.3),
   stand(mirrored(ship()), 7560, 2500, 1.3),
   stand(ship('#4A4452'), 800, 6800, 1.3),
-  stand(serpent, 7430, 6080, 1.9),
+  stand(serpent, 7380, 6080, 1.9),
+  stand(pike, 4560, 3600),
   stand(whale, 560, 4300, 1.6),
   stand(mirrored(whale), 2060, 620, 1.3),
   stand(skiff(), 3660, 3560, 1.2),
@@ -68,7 +69,7 @@ export function seafaring(): Figure[] {
   const floes = scatter(random, 105, inshore(430, byRegion({ rimefell: 0.7 })));
   return [
     ...SIGHTS,
-    ...floes.map(({ x, y }) => stand(floe(), x, y)),
+    ...standAll(floes, () => floe()),
     ...skerries.map((foot) => {
       const reach = random.between(9, 24);
       const stack = rock(random, reach, reach * random.between(0.9, 2.6), rockAt(foot));
