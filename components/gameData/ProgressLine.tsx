@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { layout, Text, Track } from '@/components/ui';
+import { layout, Text, Track, useTheme } from '@/components/ui';
 import { iconSize, space } from '@/constants/metrics';
 
 interface Props {
@@ -13,6 +12,7 @@ interface Props {
 }
 
 export function ProgressLine({ label, figure, done }: Props) {
+  const { colours } = useTheme();
   return (
     <View style={styles.line}>
       <View style={[layout.wrap, styles.words]}>
@@ -22,7 +22,7 @@ export function ProgressLine({ label, figure, done }: Props) {
             {figure}
           </Text>
         ) : (
-          <ActivityIndicator aria-hidden size={iconSize.xs} />
+          <ActivityIndicator aria-hidden size={iconSize.xs} color={colours.accent} />
         )}
       </View>
       <Track label={label} done={done} total={1} style={styles.track} />
