@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { TABS } from '@/lib/routes';
 
@@ -25,4 +26,15 @@ it('offers a way back from a link that leads nowhere', async () => {
   await press('button', 'Return');
   expect(screen.queryByText('This page is not in the game data')).toBeNull();
   expect(activeTab()).toHaveAccessibleName('Map');
+});
+
+it('follows a link on a first launch, and one that arrives while it runs', async () => {
+  await openApp('/entry/plank');
+  expect(screen.getByRole('heading', { name: 'Plank' })).toBeOnTheScreen();
+
+  const [, onLink] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  act(() => onLink({ url: 'wildmark://quest/rest' }));
+  expect(await screen.findByRole('heading', { name: 'A Quiet Night' })).toBeOnTheScreen();
+  await press('button', 'Back');
+  expect(screen.getByRole('heading', { name: 'Quests' })).toBeOnTheScreen();
 });
