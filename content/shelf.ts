@@ -32,6 +32,13 @@ export const readCurrent = () => fromCurrent(readEdition);
 /** The manifest of the edition in use, if none of its bytes has changed. */
 export const verifyCurrent = () => fromCurrent(verifyEdition);
 
+/** Hands over each edition that another browser tab installs. */
+export const watchCurrent = (onSwitch: (edition: Edition) => void) =>
+  files.watchNote(POINTER, async () => {
+    const edition = await readCurrent();
+    if (edition) onSwitch(edition);
+  });
+
 /** Stores an edition and makes it the one in use. */
 export async function shelve(edition: Edition) {
   const staged = `${STAGING}/edition`;

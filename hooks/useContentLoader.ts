@@ -1,11 +1,11 @@
 import { queryOptions, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import noop from 'lodash/noop';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { Edition } from '@/content/edition';
 import type { InstallProgress, OnProgress } from '@/content/install';
 import { freeUnused } from '@/content/pictures/free';
-import { readCurrent } from '@/content/shelf';
+import { readCurrent, watchCurrent } from '@/content/shelf';
 import type { ContentSource } from '@/content/source';
 import { update } from '@/content/update';
 import { createCatalog } from '@/lib/catalog';
@@ -28,10 +28,13 @@ const installed = queryOptions({
   },
 });
 
+const show = (client: QueryClient, edition: Edition) =>
+  client.setQueryData(installed.queryKey, catalogOf(edition));
+
 async function refresh(client: QueryClient, source: ContentSource, report: OnProgress) {
   const before = await client.ensureQueryData(installed);
   const edition = await update(source, before?.manifest.version, report);
-  const after = edition ? client.setQueryData(installed.queryKey, catalogOf(edition)) : before;
+  const after = edition ? show(client, edition) : before;
   // What cannot be freed now is freed after the next check.
   if (after) await freeUnused(after).catch(noop);
   return before && before.manifest.version !== after?.manifest.version ? 'updated' : 'current';
@@ -48,6 +51,8 @@ export function useContentLoader(source: ContentSource) {
   const startedAt = useRef(0);
 
   const { data: catalog } = useQuery(installed);
+  useEffect(() => watchCurrent((edition) => show(client, edition)), [client]);
+
   // Under way before any screen is drawn, so that it also mends damage that crashes one.
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['content', 'update'],

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import noop from 'lodash/noop';
 import throttle from 'lodash/throttle';
 import { createContext, use, useEffect, useState } from 'react';
@@ -68,8 +69,9 @@ export function useOffline() {
   if (!downloader) throw new Error('useOffline needs a ContentGate above it.');
   const { setStock, ...offline } = downloader;
 
+  const due = useIsFocused() && !offline.doing;
   useEffect(() => {
-    if (!offline.doing) takeStock(catalog).then(setStock, noop);
-  }, [catalog, offline.doing, setStock]);
+    if (due) takeStock(catalog).then(setStock, noop);
+  }, [catalog, due, setStock]);
   return { ...offline, stock: offline.stock ?? emptyStock(catalog) };
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
+import noop from 'lodash/noop';
 import once from 'lodash/once';
 import uniqueId from 'lodash/uniqueId';
 import pLimit from 'p-limit';
@@ -52,6 +53,7 @@ export const files: Files = {
 
   writeNote: (name, text) => AsyncStorage.setItem(`files/${name}`, text),
   readNote: async (name) => (await AsyncStorage.getItem(`files/${name}`)) ?? undefined,
+  watchNote: () => noop,
 
   moveFolder: async (from, to) => folderAt(from).move(withParents(folderAt(to))),
   remove: async (path) => remove(path),
@@ -90,6 +92,6 @@ export const files: Files = {
     }
   },
 
-  release() {},
+  release: noop,
   exclusively: pLimit(1),
 };

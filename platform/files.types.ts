@@ -25,6 +25,8 @@ export interface Files {
   /** A short text under a name of its own. Unlike a file, it is replaced whole or not at all. */
   writeNote(name: string, text: string): Promise<void>;
   readNote(name: string): Promise<string | undefined>;
+  /** Calls back when another browser tab writes the note, until the returned function is called. */
+  watchNote(name: string, onChange: () => void): () => void;
   /** Renames a folder. Nothing may be at `to` yet. */
   moveFolder(from: string, to: string): Promise<void>;
   /** Removes a file or a whole folder, if there is one. */

@@ -22,6 +22,8 @@ const database = once(() =>
   }),
 );
 
+const noteChanges = new BroadcastChannel('wildmark-notes');
+
 const inside = (folder: string) => IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
 const kept = (blob: Blob): KeptFile => ({ size: blob.size, open: () => URL.createObjectURL(blob) });
 const get = async (path: string) => (await database()).get(STORE, path);
@@ -48,8 +50,18 @@ export const files: Files = {
   },
 
   // Not in localStorage, where a tab can read an old value after another tab has written it.
-  writeNote: async (name, text) => void (await (await database()).put(NOTES, text, name)),
+  async writeNote(name, text) {
+    await (await database()).put(NOTES, text, name);
+    noteChanges.postMessage(name);
+  },
+
   readNote: async (name) => (await database()).get(NOTES, name),
+
+  watchNote(name, onChange) {
+    const listener = ({ data }: MessageEvent) => data === name && onChange();
+    noteChanges.addEventListener('message', listener);
+    return () => noteChanges.removeEventListener('message', listener);
+  },
 
   async moveFolder(from, to) {
     const { store, done } = (await database()).transaction(STORE, 'readwrite');
