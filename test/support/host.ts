@@ -113,8 +113,16 @@ export async function startHost({ content = world, manifest: changes, fallback }
     fail(fault: Fault, ...kinds: Kind[]) {
       for (const kind of kinds.length > 0 ? kinds : KINDS) broken.set(kind, fault);
     },
+    /** Keeps those requests waiting until the returned function is called. */
+    hold(...kinds: Kind[]) {
+      let release: () => void;
+      const released = new Promise<void>((resolve) => (release = resolve));
+      host.fail((response, body) => released.then(() => response.end(body)), ...kinds);
+      return release;
+    },
     mend: () => broken.clear(),
     async close() {
+      if (!server.listening) return;
       server.close().closeAllConnections();
       await once(server, 'close');
     },
