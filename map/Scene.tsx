@@ -25,7 +25,7 @@ interface Props extends WorldMapProps {
 
 /** The map once its size is known: the surface that takes touches, and all that is drawn. */
 export function Scene(props: Props) {
-  const { testID, rig, stage, extent, pictures, labels } = props;
+  const { testID, rig, stage, extent, pictures } = props;
   const { camera } = rig;
   const scale = useDerivedValue(() => scaleAt(camera.get().zoom, extent));
   const region = useRegion(rig, stage);
@@ -33,17 +33,16 @@ export function Scene(props: Props) {
   const { pinStyle, markerScale } = arrangement.cast;
   const { onPress, onActivate, onReach } = usePresses(props, arrangement);
   const touch = useSharedValue<Touch | null>(null);
+  const forPins = { scale, pinStyle, markerScale, onActivate, onReach };
 
   return (
     <GestureDetector gesture={mapGesture({ rig, stage, touch, onPress }, testID)}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <World camera={camera} scale={scale} frame={stage}>
           <TileLayer rig={rig} frame={stage} pictures={pictures} />
-          {labels && <PlaceLabels labels={labels} map={extent} region={region} scale={scale} />}
-          <PinLayer
-            seats={arrangement.seats}
-            {...{ scale, pinStyle, markerScale, onActivate, onReach }}
-          />
+          <PlaceLabels labels={arrangement.labels} scale={scale} />
+          <PinLayer rows={arrangement.rows} {...forPins} />
+          <PinLayer rows={arrangement.focusedRows} {...forPins} />
         </World>
       </View>
     </GestureDetector>

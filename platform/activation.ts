@@ -12,6 +12,7 @@ export interface Activation {
 export function activation({ hint, selected, onActivate }: Activation): ViewProps {
   return {
     accessible: true,
+    role: 'button',
     accessibilityHint: hint,
     accessibilityState: { selected },
     accessibilityActions: [{ name: 'activate' }],

@@ -27,5 +27,9 @@ export function watchDesktopInput(view: View | null, { onWheel, onKey }: Desktop
   const { signal } = watching;
   element.addEventListener('wheel', turn, { passive: false, signal });
   element.addEventListener('keydown', press, { signal });
+  // Nothing above the view has a use for its drags, yet React would work on each of their moves.
+  for (const type of ['touchmove', 'pointermove']) {
+    element.addEventListener(type, (event) => event.stopPropagation(), { passive: true, signal });
+  }
   return () => watching.abort();
 }

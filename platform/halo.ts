@@ -4,11 +4,9 @@ const CORNERS = [-1, 1].flatMap((width) => [-1, 1].map((height) => ({ width, hei
 
 /** An outline for text, as one style for each copy to stack: on a phone a text has one shadow. */
 export function haloLayers(colour: string): TextStyle[] {
-  return [
-    ...CORNERS.map((textShadowOffset) => ({
-      textShadowColor: colour,
-      textShadowOffset,
-      textShadowRadius: 1.5,
-    })),
-  ];
+  return CORNERS.map((textShadowOffset) => ({
+    textShadowColor: colour,
+    textShadowOffset,
+    textShadowRadius: 1.5,
+  }));
 }

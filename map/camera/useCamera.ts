@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
@@ -84,6 +84,10 @@ export function useCamera(ref: Ref<WorldMapHandle> | undefined, options: Options
     camera: () =>
       newestView.current?.rig.camera.get() ?? { x: map.width / 2, y: map.height / 2, zoom: 0 },
   }));
+
+  // An update of the content can bring a smaller map.
+  const keepOnMap = useEffectEvent(() => view && move({ kind: 'pan', by: { x: 0, y: 0 } }));
+  useEffect(() => keepOnMap(), [map]);
 
   const rig = view?.rig;
   useEffect(() => rig && (() => scheduleOnUI(halt, rig)), [rig]);

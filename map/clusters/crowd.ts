@@ -48,7 +48,10 @@ export function gatherCrowd(index: PinIndex, rules: CrowdRules) {
     index,
     /** `spacing` is in map pixels. */
     countIn(box: Box, spacing: number, enough: number): number {
-      return groupingsAt(spacing).reduce((sum, { countIn }) => sum + countIn(box, enough), alone.length);
+      return groupingsAt(spacing).reduce(
+        (sum, { countIn }) => sum + countIn(box, enough),
+        alone.length,
+      );
     },
     clustersIn(box: Box, spacing: number): { emphasis: Emphasis; clusters: Cluster[] }[] {
       const groupings = groupingsAt(spacing);

@@ -77,7 +77,11 @@ export function groupPins(index: PinIndex, takesPart: PinFilter, spacing: number
     /** It goes a row of cells at a time, and stops once it has counted `enough`. */
     countIn(box: Box, enough: number): number {
       let count = 0;
-      for (let row = Math.floor(box.top / side); row * side <= box.bottom && count < enough; row++) {
+      for (
+        let row = Math.floor(box.top / side);
+        row * side <= box.bottom && count < enough;
+        row++
+      ) {
         const middle = (row + 0.5) * side;
         count += ownersIn(box, { ...box, top: middle, bottom: middle }).length;
       }
@@ -86,4 +90,3 @@ export function groupPins(index: PinIndex, takesPart: PinFilter, spacing: number
     clustersIn: (box: Box) => ownersIn(box).map(clusterLedBy),
   };
 }
-

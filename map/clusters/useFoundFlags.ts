@@ -15,12 +15,7 @@ function watchFlags(index: PinIndex, found: FoundMarks | undefined) {
     }
     flags = into;
   }
-  if (found) {
-    for (let n = 0; n < index.count; n++) {
-      const { id, collectible } = index.pin(n);
-      if (collectible && found.has(id)) flags[n] = 1;
-    }
-  }
+  read(found?.ids() ?? [], flags);
 
   return {
     current: () => flags,

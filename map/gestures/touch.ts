@@ -65,6 +65,7 @@ function catchUp({ rig, stage }: Surface, touch: Touch) {
   const { followed, fingers } = touch;
   if (touch.phase !== 'dragging' || followed === fingers) return;
   touch.followed = fingers;
+  halt(rig);
   rig.zooming.set(fingers.length > 1 || zoomsOneHanded(touch));
   const camera = rig.camera.get();
   rig.camera.set(
@@ -121,11 +122,11 @@ export function fingersMoved(surface: Surface, fingers: Point[]) {
   if (touch?.fingers.length !== fingers.length) return;
   const strayed = (start: Point, n: number) => distance(start, fingers[n] ?? start) > TAP_SLOP;
   if (touch.phase !== 'dragging' && !touch.followed.some(strayed)) return;
+  // Browsers report each finger on its own. The camera moves once, when the frame has them all.
+  if (touch.followed === touch.fingers) requestAnimationFrame(() => catchUp(surface, touch));
   touch.phase = 'dragging';
   touch.fingers = fingers;
   touch.movedAt = Date.now();
-  // Browsers report each finger on its own. The camera moves once, when the frame has them all.
-  requestAnimationFrame(() => catchUp(surface, touch));
 }
 
 function tap(surface: Surface, touch: Touch) {

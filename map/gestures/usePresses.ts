@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import type { Move } from '../camera/aim';
 import { toMap, type Stage } from '../camera/projection';
 import type { Rig } from '../camera/rig';
-import type { Arrangement } from '../pins/arrange';
+import { drawnMarks, type Arrangement } from '../pins/arrange';
 import type { Mark } from '../pins/marks';
 import { markAt, moveToSplit } from '../pins/pressing';
 import { contains } from '../plane';
@@ -22,7 +22,7 @@ interface Options extends Listeners {
 /** What a press means, given what is drawn. The returned functions keep their identity. */
 export function usePresses(options: Options, arrangement: Arrangement) {
   const { rig, stage, move, onPinPress, onStackPress, onLongPress } = options;
-  const { cast, seats } = arrangement;
+  const { cast } = arrangement;
   const onMapPress = useStableCallback(options.onMapPress);
   const loneTap = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(loneTap.current), []);
@@ -45,7 +45,7 @@ export function usePresses(options: Options, arrangement: Arrangement) {
     else loneTap.current = setTimeout(onMapPress, DOUBLE_TAP_MS, point);
   });
 
-  const seated = (id: string) => seats.find((mark) => mark?.id === id);
+  const seated = (id: string) => drawnMarks(arrangement).find((mark) => mark.id === id);
   const onActivate = useStableCallback((id: string) => {
     const mark = seated(id);
     if (mark) pressMark(mark);

@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -13,7 +12,7 @@ import type { Mark } from './marks';
 import { PinArt } from './PinArt';
 import { PinName } from './PinName';
 import { PinRing } from './PinRing';
-import { shapeOf, type Shape } from './shapes';
+import { shapeOf } from './shapes';
 
 interface Props extends Omit<Mark, 'members'> {
   pinStyle: PinStyle;
@@ -33,12 +32,12 @@ export const Pin = memo(function Pin(props: Props) {
   const { id, name, x, y, colour, icon, text, emphasis, count, collectible, found } = props;
   const { nameSide, pinStyle, markerScale, steadiness, onActivate, onReach } = props;
   const shape = shapeOf(pinStyle, markerScale, emphasis === 'selected');
+  const { width, height, anchor } = shape;
   const foundShare = found && found / collectible;
 
   return (
     <Animated.View
       testID={count > 1 ? 'cluster' : `marker-${id}`}
-      role="button"
       aria-label={count > 1 ? describeCluster(props) : name}
       {...activation({
         hint: count === 1 && found > 0 ? 'Found' : undefined,
@@ -47,10 +46,11 @@ export const Pin = memo(function Pin(props: Props) {
         onReach: () => onReach(id),
       })}
       style={[
-        boxOf(shape).box,
-        styles[emphasis],
+        styles.pin,
+        emphasis === 'selected' && styles.selected,
         foundShare === 1 && styles.found,
-        { left: x - shape.anchor.x, top: y - shape.anchor.y },
+        { left: x - anchor.x, top: y - anchor.y, width, height },
+        { transformOrigin: [anchor.x, anchor.y, 0] },
         steadiness,
       ]}
     >
@@ -61,21 +61,8 @@ export const Pin = memo(function Pin(props: Props) {
   );
 });
 
-const boxOf = memoize(({ width, height, anchor }: Shape) =>
-  StyleSheet.create({
-    box: {
-      position: 'absolute',
-      width,
-      height,
-      transformOrigin: [anchor.x, anchor.y, 0],
-      pointerEvents: 'box-only',
-    },
-  }),
-);
-
 const styles = StyleSheet.create({
-  plain: {},
-  focused: { zIndex: 1 },
-  selected: { zIndex: 2 },
+  pin: { position: 'absolute', pointerEvents: 'auto', cursor: 'pointer' },
+  selected: { zIndex: 1 },
   found: { opacity: FOUND_OPACITY },
 });

@@ -20,7 +20,7 @@ interface Props extends PinLook {
   foundShare: number;
 }
 
-// The glyph is plain text: an icon component for each pin would triple what a pan has to mount.
+// The glyph is plain text: an icon component for each pin would add to what a pan has to mount.
 const glyphOf = (icon: string) =>
   String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[knownGlyph(icon)]));
 
@@ -33,7 +33,7 @@ export function PinArt({ colour, icon, text, pinStyle, shape, count, foundShare 
   const emblem = text ?? (pinStyle === 'dot' ? undefined : glyphOf(icon));
   return (
     <>
-      <Svg width={shape.width} height={shape.height}>
+      <Svg width={shape.width} height={shape.height} style={styles.figure}>
         <Path d={shape.shadow} fill={mapColours.shadow} />
         <Path
           d={shape.outline}
@@ -76,6 +76,7 @@ export function PinArt({ colour, icon, text, pinStyle, shape, count, foundShare 
 
 const stylesFor = memoize(({ width, head, radius, glyphSize }: Shape) =>
   StyleSheet.create({
+    figure: { overflow: 'visible' },
     emblem: {
       position: 'absolute',
       top: 0,

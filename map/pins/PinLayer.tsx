@@ -1,14 +1,14 @@
-import chunk from 'lodash/chunk';
-import type { DerivedValue } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
+import Animated, { type DerivedValue } from 'react-native-reanimated';
 
 import type { PinStyle } from '@/lib/appearance';
 
 import { useSteadiness } from '../camera/useSteadiness';
+import { useFadeIn } from '../useFadeIn';
 import { Pin } from './Pin';
-import type { Seats } from './seats';
+import type { Row } from './seats';
 
-interface Props {
-  seats: Seats;
+interface Shared {
   scale: DerivedValue<number>;
   pinStyle: PinStyle;
   markerScale: number;
@@ -16,21 +16,26 @@ interface Props {
   onReach(id: string): void;
 }
 
-/**
- * Sharing an animated style makes a pinch cheap, but Reanimated applies it to all of its views again
- * whenever one more mounts. A style for each row of seats keeps both costs small.
- */
-const SEATS_IN_A_ROW = 12;
-
-function SeatRow({ seats, scale, ...shared }: Props) {
+function PinRow({ seats, fades, scale, ...shared }: Row & Shared) {
   const steadiness = useSteadiness(scale);
-  return seats.map((mark, seat) => {
-    if (!mark) return null;
-    const { members: _, ...shown } = mark;
-    return <Pin key={seat} {...shown} {...shared} steadiness={steadiness} />;
-  });
+  const fadeIn = useFadeIn(fades);
+  const onTop = seats.some((mark) => mark?.emphasis === 'selected');
+  return (
+    <Animated.View collapsable={false} style={[styles.row, onTop && styles.onTop, fadeIn]}>
+      {seats.map((mark, seat) => {
+        if (!mark) return null;
+        const { members: _, ...shown } = mark;
+        return <Pin key={seat} {...shown} {...shared} steadiness={steadiness} />;
+      })}
+    </Animated.View>
+  );
 }
 
-export function PinLayer({ seats, ...shared }: Props) {
-  return chunk(seats, SEATS_IN_A_ROW).map((row, n) => <SeatRow key={n} seats={row} {...shared} />);
+export function PinLayer({ rows, ...shared }: Shared & { rows: readonly Row[] }) {
+  return rows.map((row, n) => <PinRow key={n} {...row} {...shared} />);
 }
+
+const styles = StyleSheet.create({
+  row: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  onTop: { zIndex: 1 },
+});

@@ -4,7 +4,7 @@ import { mapColours, mapLettering } from '@/constants/map';
 import { corner } from '@/constants/metrics';
 
 import type { Mark } from './marks';
-import { NAME_PADDING, nameGap, nameWidth } from './names';
+import { NAME_PADDING, nameGap, WIDEST_NAME } from './names';
 import type { Shape } from './shapes';
 
 interface Props extends Pick<Mark, 'name' | 'emphasis'> {
@@ -13,12 +13,11 @@ interface Props extends Pick<Mark, 'name' | 'emphasis'> {
 }
 
 export function PinName({ name, side, shape, emphasis }: Props) {
-  const width = nameWidth(name);
   const gap = nameGap(shape, emphasis);
-  const left = shape.head.x + (side === 'right' ? gap : -gap - width);
+  const left = shape.head.x + (side === 'right' ? gap : -gap - WIDEST_NAME);
   const top = shape.head.y - mapLettering.name.lineHeight / 2;
   return (
-    <View aria-hidden style={[styles.room, styles[side], { left, top, width }]}>
+    <View aria-hidden style={[styles.room, styles[side], { left, top }]}>
       <Text allowFontScaling={false} numberOfLines={1} style={styles.plate}>
         {name}
       </Text>
@@ -27,7 +26,7 @@ export function PinName({ name, side, shape, emphasis }: Props) {
 }
 
 const styles = StyleSheet.create({
-  room: { position: 'absolute', pointerEvents: 'none' },
+  room: { position: 'absolute', width: WIDEST_NAME, pointerEvents: 'none' },
   left: { alignItems: 'flex-end' },
   right: { alignItems: 'flex-start' },
   plate: {

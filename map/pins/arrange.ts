@@ -1,23 +1,23 @@
+import partition from 'lodash/partition';
+
 import type { PinStyle } from '@/lib/appearance';
 import type { MapExtent } from '@/lib/geometry';
+import type { MapLabel } from '@/lib/schema';
 
 import { scaleAt } from '../camera/projection';
 import type { Region } from '../camera/useRegion';
-import type { Crowd } from '../clusters/crowd';
 import { notchWithinBudget, PIN_BUDGET, spacingAt } from '../clusters/spacing';
+import { labelsInView } from '../labels/inView';
 import { contains } from '../plane';
-import type { MapPin, PinLook } from '../types';
-import { clusterMark, type Mark } from './marks';
+import { clusterMark, type Mark, type MarkSource } from './marks';
 import { withNames } from './names';
-import { reseat, type Seats } from './seats';
+import { regroup, reseat, seatedMarks, type Row } from './seats';
 import { shapeOf } from './shapes';
 
 /** Everything that decides which pins are drawn and how, except where the camera is. */
-export interface Cast {
+export interface Cast extends MarkSource {
   map: MapExtent;
-  crowd: Crowd;
-  foundFlags: Uint8Array;
-  lookOf(pin: MapPin): PinLook;
+  labels: readonly MapLabel[];
   extras: readonly Mark[];
   pinStyle: PinStyle;
   markerScale: number;
@@ -27,7 +27,10 @@ export interface Arrangement {
   cast: Cast;
   region: Region;
   notches: number;
-  seats: Seats;
+  labels: readonly MapLabel[];
+  rows: readonly Row[];
+  /** These lie over the others. */
+  focusedRows: readonly Row[];
 }
 
 const NAMES_ZOOM = 3.75;
@@ -40,24 +43,36 @@ export function spacingFor({ map, pinStyle, markerScale }: Cast, zoom: number, n
   return spacingAt(zoom, map, 2 * (radius + rim), notches);
 }
 
-/** The pins to mount for a region, changing as little as it can of the arrangement before. */
+function marksIn(cast: Cast, region: Region, spacing: number): Mark[] {
+  return cast.crowd
+    .clustersIn(region, spacing)
+    .flatMap(({ emphasis, clusters }) => clusters.map((one) => clusterMark(one, emphasis, cast)))
+    .concat(cast.extras.filter((mark) => contains(region, mark)));
+}
+
+/** What to mount for a region, changing as little as it can of the arrangement before. */
 export function arrange(cast: Cast, region: Region, before?: Arrangement): Arrangement {
-  const { map, crowd, extras } = cast;
+  const { map, crowd } = cast;
   const sameZoom = before?.region.zoom === region.zoom;
   const spacing = (notches: number) => spacingFor(cast, region.zoom, notches);
   const countAt = (notches: number) => crowd.countIn(region, spacing(notches), PIN_BUDGET + 1);
   const notches = notchWithinBudget(countAt, sameZoom ? before.notches : 0);
 
-  const source = { ...cast, index: crowd.index };
-  const marks = crowd
-    .clustersIn(region, spacing(notches))
-    .flatMap(({ emphasis, clusters }) => clusters.map((one) => clusterMark(one, emphasis, source)))
-    .concat(extras.filter((mark) => contains(region, mark)));
-  const named =
-    region.zoom >= Math.min(NAMES_ZOOM, map.maxZoom)
-      ? withNames(marks, scaleAt(region.zoom, map), (mark) => shapeFor(cast, mark))
-      : marks;
+  const scale = scaleAt(region.zoom, map);
+  const labels = labelsInView(cast.labels, region, scale);
+  let marks = marksIn(cast, region, spacing(notches));
+  if (region.zoom >= Math.min(NAMES_ZOOM, map.maxZoom)) {
+    marks = withNames(marks, labels, scale, (mark) => shapeFor(cast, mark));
+  }
 
-  const panning = sameZoom && before.cast === cast && before.notches === notches;
-  return { cast, region, notches, seats: reseat(before?.seats ?? [], named, panning) };
+  const seat = (rows: readonly Row[] = [], some: Mark[]) =>
+    sameZoom && before.notches === notches
+      ? reseat(rows, some, before.cast === cast)
+      : regroup(rows, some);
+  const [focused, others] = partition(marks, ({ emphasis }) => emphasis === 'focused');
+  const rows = seat(before?.rows, others);
+  return { cast, region, notches, labels, rows, focusedRows: seat(before?.focusedRows, focused) };
 }
+
+export const drawnMarks = ({ rows, focusedRows }: Arrangement) =>
+  seatedMarks([...focusedRows, ...rows]);

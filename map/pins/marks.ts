@@ -1,8 +1,7 @@
 import { clampToMap, type MapExtent, type Point } from '@/lib/geometry';
 
-import type { Emphasis } from '../clusters/crowd';
+import type { Crowd, Emphasis } from '../clusters/crowd';
 import type { Cluster } from '../clusters/grouping';
-import type { PinIndex } from '../clusters/pinIndex';
 import type { ExtraPin, MapPin, PinLook } from '../types';
 
 /** One thing drawn on the map: a pin, or a cluster in the guise of its leading pin. */
@@ -19,14 +18,16 @@ export interface Mark extends Point, PinLook {
   nameSide?: 'left' | 'right';
 }
 
+export interface MarkSource {
+  crowd: Crowd;
+  foundFlags: Uint8Array;
+  lookOf(pin: MapPin): PinLook;
+}
+
 export function clusterMark(
   { leader, members }: Cluster,
   emphasis: Emphasis,
-  {
-    index,
-    foundFlags,
-    lookOf,
-  }: { index: PinIndex; foundFlags: Uint8Array; lookOf(pin: MapPin): PinLook },
+  { crowd: { index }, foundFlags, lookOf }: MarkSource,
 ): Mark {
   const pin = index.pin(leader);
   const { colour, icon, text } = lookOf(pin);

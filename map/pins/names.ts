@@ -1,19 +1,22 @@
+import mapValues from 'lodash/mapValues';
 import sortBy from 'lodash/sortBy';
 
 import { mapLettering } from '@/constants/map';
 import { space } from '@/constants/metrics';
+import type { MapLabel } from '@/lib/schema';
 
+import { labelBox } from '../labels/inView';
 import { overlap, type Box } from '../plane';
 import type { Mark } from './marks';
 import { ringRadius, type Shape } from './shapes';
 
 export const NAME_PADDING = space.sm;
-const WIDEST_NAME = 168;
-/** A generous guess at a letter's width for its height, since text cannot be measured beforehand. */
-const LETTER_WIDTH = 0.6;
+export const WIDEST_NAME = 168;
+/** A guess at a letter's width for its height, since text cannot be measured beforehand. */
+const LETTER_WIDTH = 0.56;
 
-export function nameWidth(name: string): number {
-  const letters = (name.length + 1) * mapLettering.name.fontSize * LETTER_WIDTH;
+function nameWidth(name: string): number {
+  const letters = name.length * mapLettering.name.fontSize * LETTER_WIDTH;
   return Math.min(Math.ceil(letters) + 2 * NAME_PADDING, WIDEST_NAME);
 }
 
@@ -22,8 +25,13 @@ export function nameGap(shape: Shape, emphasis: Mark['emphasis']): number {
   return emphasis === 'plain' ? shape.width / 2 : ringRadius(shape) + space.hair;
 }
 
-/** Names each single pin whose name would cover no pin and no other name. Ringed pins go first. */
-export function withNames(marks: Mark[], scale: number, shapeFor: (mark: Mark) => Shape): Mark[] {
+/** Names each single pin whose name would cover no pin, label or name. Ringed pins go first. */
+export function withNames(
+  marks: Mark[],
+  labels: readonly MapLabel[],
+  scale: number,
+  shapeFor: (mark: Mark) => Shape,
+): Mark[] {
   const placed = marks.map((mark) => {
     const shape = shapeFor(mark);
     const gap = nameGap(shape, mark.emphasis);
@@ -32,7 +40,8 @@ export function withNames(marks: Mark[], scale: number, shapeFor: (mark: Mark) =
     const bottom = Math.max(y + shape.radius, mark.y * scale);
     return { mark, y, box: { left: x - gap, top: y - gap, right: x + gap, bottom } };
   });
-  const taken = placed.map(({ box }) => box);
+  const labelled = labels.map((label) => mapValues(labelBox(label, scale), (edge) => edge * scale));
+  const taken: Box[] = [...placed.map(({ box }) => box), ...labelled];
 
   function claim(left: number, width: number, y: number): boolean {
     const half = mapLettering.name.lineHeight / 2;

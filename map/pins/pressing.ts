@@ -9,14 +9,13 @@ import { layoutZoom } from '../camera/useRegion';
 import { groupPins } from '../clusters/grouping';
 import { boxAround, middleOf } from '../plane';
 import type { Camera } from '../types';
-import { shapeFor, spacingFor, type Arrangement, type Cast } from './arrange';
+import { drawnMarks, shapeFor, spacingFor, type Arrangement, type Cast } from './arrange';
 import type { Mark } from './marks';
 
 /** The nearest mark whose target holds a spot on the screen. A small pin's target is no smaller. */
-export function markAt(spot: Point, camera: Camera, frame: Frame, { cast, seats }: Arrangement) {
-  const hits = seats.flatMap((mark) => {
-    if (!mark) return [];
-    const { head, anchor, height } = shapeFor(cast, mark);
+export function markAt(spot: Point, camera: Camera, frame: Frame, arrangement: Arrangement) {
+  const hits = drawnMarks(arrangement).flatMap((mark) => {
+    const { head, anchor, height } = shapeFor(arrangement.cast, mark);
     const position = toScreen(mark, camera, frame);
     const across = spot.x - position.x;
     const down = spot.y - (position.y - anchor.y + head.y);

@@ -14,7 +14,7 @@ const NONE: readonly never[] = [];
 function useCast(props: WorldMapProps): Cast {
   const { extent: map, pins, lookOf, found, hideFound, selectedId } = props;
   const { extraPins = NONE, hiddenCategoryIds = NONE, focusIds = NONE } = props;
-  const { pinStyle = 'pin', markerScale = 1 } = props;
+  const { pinStyle = 'pin', markerScale = 1, labels = NONE } = props;
 
   const index = useMemo(() => indexPins(pins, map), [pins, map]);
   const foundFlags = useFoundFlags(index, found);
@@ -27,8 +27,19 @@ function useCast(props: WorldMapProps): Cast {
     const emphasisOf = (id: string): Emphasis =>
       id === selectedId ? 'selected' : focusIds.some((one) => one === id) ? 'focused' : 'plain';
     const extras = extraPins.map((pin) => extraMark(pin, emphasisOf(pin.id), map));
-    return { map, crowd, foundFlags, lookOf, extras, pinStyle, markerScale };
-  }, [map, crowd, foundFlags, lookOf, extraPins, focusIds, selectedId, pinStyle, markerScale]);
+    return { map, labels, crowd, foundFlags, lookOf, extras, pinStyle, markerScale };
+  }, [
+    map,
+    labels,
+    crowd,
+    foundFlags,
+    lookOf,
+    extraPins,
+    focusIds,
+    selectedId,
+    pinStyle,
+    markerScale,
+  ]);
 }
 
 export function useArrangement(props: WorldMapProps, region: Region): Arrangement {
