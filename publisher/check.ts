@@ -16,7 +16,7 @@ import { packBundle } from './site/bundle';
 import { manifestFor } from './site/manifest';
 import { findLayout } from './source/layout';
 import { openPictures, type Picture } from './source/pictures';
-import { readSettings, SETTINGS_FILE } from './source/settings';
+import { readSettings } from './source/settings';
 import { readTables } from './source/tables';
 import type { SourceRow } from './tables/row';
 
@@ -77,7 +77,7 @@ export async function check(source: string, options: SourceOptions = {}): Promis
   const bundle = problems.some(isError) ? new Uint8Array() : packBundle(content);
   const manifest = await manifestFor(bundle, map, options.isDraft ? undefined : settings.version);
   warnOfLoops(content, manifest, tables.recipes.rows);
-  const inputs = compact([join(layout.root, layout.settings ?? SETTINGS_FILE), folder, map.path]);
+  const inputs = compact([folder, map.path]);
   return {
     problems,
     content,

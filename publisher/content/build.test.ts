@@ -141,6 +141,14 @@ test('other columns become stats, in which typed text stays text', async () => {
   });
 });
 
+test('a wildcard in ignore spares the fields', async () => {
+  const { entries } = await contentOf({
+    'wildmark.yaml': "ignore: ['*', tier]",
+    'entries.csv': lines('name,category_id,tier,wiki_id', 'Axe,tools,S,77'),
+  });
+  expect(entries).toEqual([expect.objectContaining({ categoryId: 'tools', tier: 0, stats: {} })]);
+});
+
 test('two reference points turn game coordinates into pixels, also with y pointing up', async () => {
   const { markers, mapLabels } = await contentOf({
     'wildmark.yaml': lines(
@@ -199,6 +207,17 @@ describe('pictures', () => {
     expect(loreNotes[0].body).toBe(
       `![a](${bar} "Copy") ![b](${barrel}) ![c][c] copy.png\n\n[c]: ${bar}`,
     );
+  });
+
+  test('with nearly the same names are not confused', async () => {
+    const { entries } = await contentOf({
+      'pictures/ice-axe.png': await red,
+      'pictures/iceaxe.png': await blue,
+      'pictures/11-1.png': await red,
+      'entries/e.csv': lines('id,name', 'ice-axe,A', '11-1,B', '1-11,C'),
+    });
+    const [axe, ...others] = entries.map(({ imageKey }) => imageKey);
+    expect([typeof axe, ...others]).toEqual(['string', axe, undefined]);
   });
 
   test('that are missing, ambiguous, outside the folder or broken are errors', async () => {

@@ -1,4 +1,5 @@
 import { indexBy } from '@/lib/collections';
+import { createKnotFinder } from '@/lib/crafting/knots';
 import type { Objective, Quest } from '@/lib/schema';
 
 import type { Identified, Identify } from '../ids/identify';
@@ -9,10 +10,12 @@ import type { Targets } from './targets';
 
 function warnOfCircles(rows: Identified[], quests: Quest[]) {
   const byId = indexBy(quests, ({ id }) => id);
+  const requiredBy = (id: string) => byId.get(id)?.requires ?? [];
+  const knotOf = createKnotFinder(requiredBy);
   for (const { row, id } of rows) {
-    const earlier = new Set(byId.get(id)?.requires);
-    for (const other of earlier) byId.get(other)?.requires?.forEach((next) => earlier.add(next));
-    if (earlier.has(id)) row.warn('requires', 'These loop: they lead back to this quest.');
+    if (requiredBy(id).some((earlier) => knotOf(earlier) === knotOf(id))) {
+      row.warn('requires', 'These loop: they lead back to this quest.');
+    }
   }
 }
 

@@ -8,6 +8,8 @@ import type { SourceOptions } from '../check';
 import { isWithin } from '../files';
 import { messageFor } from '../problems';
 import { publish } from '../publish';
+import { rootOf } from '../source/layout';
+import { SETTINGS_FILE } from '../source/settings';
 import { showProgress } from '../terminal/progress';
 import { describeRelease } from '../terminal/summary';
 import { startServer } from './server';
@@ -38,7 +40,8 @@ export async function startPreview({ app, port, source, published, ...options }:
   const server = await startServer(app, root, port);
   if (source === undefined) return server.url;
 
-  await onEachChange(compact([source, options.map, options.pictures]), async () => {
+  const settings = join(rootOf(source), SETTINGS_FILE);
+  await onEachChange(compact([source, settings, options.map, options.pictures]), async () => {
     const onProgress = showProgress();
     try {
       const draft = { ...options, isDraft: true, dropIds: true, onProgress };

@@ -61,7 +61,9 @@ export function openPictures(folder: string, label: string) {
   function matching(name: string) {
     const path = name.replaceAll('\\', '/').replace(/^(\.{0,2}\/)+/, '');
     const fitting = byName.get(headerKey(path)) ?? [];
-    return fitting.includes(path) ? [path] : fitting;
+    if (fitting.includes(path)) return [path];
+    const toTheLetter = fitting.filter((file) => namesOf(file).includes(path));
+    return toTheLetter.length > 0 ? toTheLetter : fitting;
   }
 
   return {

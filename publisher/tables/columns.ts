@@ -30,8 +30,8 @@ export const SOURCE_TABLES = Object.keys(TABLES) as SourceTable[];
 /** Several columns may feed one of these. */
 export const LIST_FIELDS = ['ingredients', 'drops', 'markers', 'requires', 'stats'];
 
-/** The form in which headers, and file names, are compared. */
-export const headerKey = (header: string) => fold(header).replace(/[ _-]/g, '');
+/** The form in which headers, and file names, are compared. 1-11 stays apart from 11-1. */
+export const headerKey = (header: string) => fold(header).replace(/(?<!\d)[ _-]|[ _-](?!\d)/g, '');
 
 const OTHER_NAMES = new Map(
   Object.entries({

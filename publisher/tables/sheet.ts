@@ -22,15 +22,18 @@ export function columnReader(table: SourceTable, { columns, ignore = [] }: Setti
   const renamed = new Map(
     Object.entries(columns?.[table] ?? {}).map(([header, name]) => [headerKey(header), name]),
   );
-  const ignored = ignore.map(
-    (pattern) => new RegExp(`^${headerKey(pattern).split('*').map(escapeRegExp).join('.+')}$`),
+  const ignoredKeys = ignore.map(headerKey);
+  const patterns = ignoredKeys.map(
+    (key) => new RegExp(`^${key.split('*').map(escapeRegExp).join('.+')}$`),
   );
   function read(header: string) {
     const key = headerKey(header);
     const name = renamed.get(key);
-    if (!name && ignored.some((pattern) => pattern.test(key))) return undefined;
     const label = name ?? header;
-    return { label, field: fieldFor(table, label), isRenamed: name !== undefined };
+    const field = fieldFor(table, label);
+    // A wildcard never takes a field: `*_id` must not cost every row its category.
+    const isIgnored = field ? ignoredKeys.includes(key) : patterns.some((one) => one.test(key));
+    return isIgnored && !name ? undefined : { label, field, isRenamed: name !== undefined };
   }
   return { read, isKnown: (header: string) => read(header)?.field !== undefined };
 }
