@@ -17,7 +17,7 @@ beforeEach(resetDevice);
 afterEach(() => jest.restoreAllMocks());
 
 async function openMap(start = openApp) {
-  await start();
+  await start('/map?x=4096&y=4096&z=2.5');
   await layOutMap();
 }
 

@@ -2,10 +2,12 @@ import { marker, world } from '../fixtures/world';
 import { expect, test } from './support/app';
 import { cameraOf, drag, mapAtRest, middleOf, tapPin } from './support/touch';
 
+const BOTH_CHESTS = '/map?x=4096&y=4096&z=2.5';
+
 test('acceptance check 3: hiding Chests in the filter leaves no chest on the map', async ({
   app,
 }) => {
-  await app.open();
+  await app.open(BOTH_CHESTS);
   await expect(app.testId(/^marker-chest/)).toHaveCount(2);
   await app.button(/^Filter categories/).tap();
   await app.sheet('Categories').getByRole('checkbox', { name: 'Chests' }).tap();
@@ -19,7 +21,7 @@ test('acceptance check 10: size 1.6 and Dot redraw the markers, and last past a 
   app,
   page,
 }) => {
-  await app.open();
+  await app.open(BOTH_CHESTS);
   const pinSize = async () => {
     await mapAtRest(page);
     return app.testId('marker-chest-1').boundingBox();
@@ -42,7 +44,7 @@ test('acceptance check 10: size 1.6 and Dot redraw the markers, and last past a 
 });
 
 test('"Only", "Hide all" and the banner that undoes it', async ({ app }) => {
-  await app.open();
+  await app.open(BOTH_CHESTS);
   await app.button(/^Filter categories/).tap();
   await app.button('Only Bosses').tap();
   await expect(app.testId(/^marker-/)).toHaveCount(1);

@@ -28,7 +28,7 @@ test('acceptance check 4: a found marker stays hidden after a restart, and Saved
   app,
   page,
 }) => {
-  await app.open();
+  await app.open(AT_THE_VEIN);
   await tapPin(page, 'chest-1');
   await app.checkbox('Found').tap();
   await expect(app.text(formatDate(Date.now()))).toBeVisible();

@@ -32,6 +32,7 @@ export function FocusBar({ focus, request, onClear }: Props) {
     );
   }
 
+  const stillAhead = request.plan ?? request.steps;
   const markAll = () => {
     feelSuccess();
     const ids = focus.markers.filter(({ collectible }) => collectible).map(({ id }) => id);
@@ -50,7 +51,7 @@ export function FocusBar({ focus, request, onClear }: Props) {
         trailingIcon="close-circle"
         onPress={onClear}
       />
-      {total > 1 && found < total && (
+      {total > 1 && found < total && !stillAhead && (
         <View>
           <Chip surface="floating" icon="checkmark-done" label="Mark all found" onPress={markAll} />
         </View>
