@@ -19,10 +19,10 @@ import { regionAt } from './geography/regions';
 import { groundAt } from './geography/terrain';
 import { WORLD_SIZE } from './maths/field';
 import { TINTS } from './pictures/tints';
-import { wantedPictures } from './pictures/wanted';
+import { picturesNamedIn } from './pictures/wanted';
+import { SOURCE, sourceTexts } from './sourceFiles';
 
-const SOURCE = join(__dirname, 'source');
-const wanted = wantedPictures(SOURCE);
+const wanted = picturesNamedIn(sourceTexts(/\.(csv|md)$/));
 
 /** Blanks stand in for the map and pictures, which are slow to draw and not kept in the source. */
 async function checkWithBlankArt() {
