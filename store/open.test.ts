@@ -150,6 +150,14 @@ describe('damaged records', () => {
 });
 
 describe('storage that will not be read', () => {
+  it('is reported on iOS, which forgets a row that it fails to read', async () => {
+    storage.reset('ios', { [keyFor(a)]: `{"#${a}":5}`, [keyFor('chest')]: '{"#chest":9}' });
+    storage.refusesRead = (key) => key === keyFor(a);
+    const app = await launch();
+    expect(found(app)).toEqual(['chest']);
+    expect(app.health()).toEqual({ damaged: true });
+  });
+
   it.each([
     ['at all', () => true, []],
     ['for one row', (key) => key === keyFor(a), ['chest']],

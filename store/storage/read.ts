@@ -19,10 +19,11 @@ import { settle } from './transaction';
 export class NewerFormatError extends Error {}
 
 /** Leaves out the keys that storage fails to read. Null is a key with nothing under it. */
-async function readTexts(keys: string[]): Promise<Map<string, string | null>> {
+async function readTexts(keys: string[], onFailure = noop): Promise<Map<string, string | null>> {
   try {
     return new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
   } catch {
+    onFailure();
     // One bad row fails the whole call.
     const texts = new Map<string, string | null>();
     for (const key of keys)
@@ -32,9 +33,9 @@ async function readTexts(keys: string[]): Promise<Map<string, string | null>> {
 }
 
 /** The rows as the last committed change left them, without those that storage fails to read. */
-export async function readRows(addresses: readonly Address[]) {
+export async function readRows(addresses: readonly Address[], onFailure?: () => void) {
   const keysUnder = (prefix: string) => addresses.map((address) => prefix + address);
-  const texts = await readTexts([FORMAT_KEY, COMMIT_KEY, ...keysUnder(ROW_PREFIX)]);
+  const texts = await readTexts([FORMAT_KEY, COMMIT_KEY, ...keysUnder(ROW_PREFIX)], onFailure);
   if (!texts.has(FORMAT_KEY) || !texts.has(COMMIT_KEY)) throw new Error('Storage cannot be read.');
   if (Number(texts.get(FORMAT_KEY)) > STORED_FORMAT) throw new NewerFormatError();
 
@@ -55,7 +56,14 @@ export async function readRows(addresses: readonly Address[]) {
 export async function readAllRows(known: readonly Address[]) {
   const keys = await AsyncStorage.getAllKeys();
   const staged = addressesIn(keys, STAGED_PREFIX);
-  const read = await readRows(union(addressesIn(keys, ROW_PREFIX), staged, known));
+  const listed = addressesIn(keys, ROW_PREFIX);
+  let failed = false;
+  const read = await readRows(union(listed, staged, known), () => (failed = true));
+  // iOS reports a file that it cannot read only once, and from then on calls the row empty.
+  for (const address of failed ? listed : []) {
+    const row = read.rows.get(address);
+    if (row?.text === null) row.damaged = true;
+  }
   // If this fails, the next write tries again.
   if (read.unsettled || keys.some((key) => key.startsWith(STAGED_PREFIX)))
     await settle().catch(noop);

@@ -2,7 +2,8 @@
  * AsyncStorage 2.2 as its three implementations really write, one durable step at a time:
  * - android: each call is one SQLite transaction, in 6 MB, and a row over 2 MB cannot be read;
  * - ios: a row over 1,024 characters is a file, the rest share an index that is saved last, and
- *   both are read back from memory even when their write failed;
+ *   both are read back from memory even when their write failed; a row that cannot be read is
+ *   reported once and then forgotten;
  * - web: each key is written on its own, and the others go on after one fails.
  */
 export const SYSTEMS = ['android', 'ios', 'web'] as const;
@@ -122,7 +123,9 @@ async function write(pairs) {
 
 function read(key) {
   alive();
-  if (storage.refusesRead(key)) throw new Error('Failed to read.');
+  const forgets = storage.system === 'ios';
+  if (storage.refusesRead(key) && (!forgets || index.delete(key)))
+    throw new Error('Failed to read.');
   const text = index.get(key) === IN_FILE ? (cache.get(key) ?? files.get(key)) : index.get(key);
   if (storage.system === 'android' && text?.length > 2 * MEGABYTE) throw new Error('Row too big.');
   return text ?? null;
