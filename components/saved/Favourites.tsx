@@ -83,7 +83,7 @@ function NoFavourites() {
       <Row
         leading={<Well glyph="star" colour={colours.star} />}
         title="No favourites yet"
-        detail="Star an entry to keep it close."
+        detail="Star one in the Database."
         onPress={() => open({ name: 'Database' })}
       />
     </RowGroup>

@@ -33,7 +33,7 @@ function QuestsDone() {
     <Badge
       icon="flag"
       tone={done > 0 ? 'done' : 'muted'}
-      label={`${formatCount(done)} of ${countOf(total, 'quest')}`}
+      label={`${formatCount(done)} of ${countOf(total, 'quest')} done`}
     />
   );
 }

@@ -19,7 +19,7 @@ export function BackupRows() {
       <Row
         leading={<Well glyph="tray-arrow-up" colour={NAMED_HUES.Blue} />}
         title="Export backup"
-        detail="Everything, in one file to keep."
+        detail="Everything, in one file."
         onPress={() => busy ?? exportFile()}
         {...(busy === 'export' && working)}
       />
@@ -34,7 +34,7 @@ export function BackupRows() {
         <Row
           leading={<Well glyph="undo-variant" />}
           title="Take back the import"
-          detail="Possible until you close Wildmark."
+          detail="Until you close Wildmark."
           chevron={false}
           onPress={lastImport.undo}
         />
@@ -52,7 +52,7 @@ export function BackupRows() {
         <Sheet
           open={open}
           leading={<Well glyph="file-alert" colour={colours.danger} />}
-          eyebrow={problem.fileName}
+          detail={problem.fileName}
           title={problem.title}
           footer={<Button kind="tinted" label="OK" onPress={closeSheet} />}
           onClose={closeSheet}

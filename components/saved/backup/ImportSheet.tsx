@@ -8,6 +8,7 @@ import { NAMED_HUES } from '@/lib/palette';
 import type { Backup, PlaythroughBackup } from '@/store/backup/format';
 import { type RestoreWay, selectHasProgress } from '@/store/backup/restore';
 import type { Holdings } from '@/store/playthroughs';
+import { selectPlaythroughs } from '@/store/select';
 
 import { describeHoldings } from '../holdings';
 
@@ -78,13 +79,7 @@ export function ImportSheet({ open, backup, busy, onRestore, onClose }: Props) {
       )}
       <View>
         {backup.playthroughs.map((playthrough) => (
-          <Row
-            key={playthrough.id}
-            leading={<Well glyph="cards" colour={NAMED_HUES.Violet} />}
-            title={playthrough.name}
-            detail={describeHoldings(holdingsOf(playthrough))}
-            lines={3}
-          />
+          <PlaythroughRow key={playthrough.id} playthrough={playthrough} />
         ))}
         <Row
           leading={<Well glyph="star" colour={colours.star} />}
@@ -93,5 +88,22 @@ export function ImportSheet({ open, backup, busy, onRestore, onClose }: Props) {
         />
       </View>
     </Sheet>
+  );
+}
+
+function PlaythroughRow({ playthrough }: { playthrough: PlaythroughBackup }) {
+  const hasProgress = useAppSelector(selectHasProgress);
+  const own = useAppSelector(selectPlaythroughs).find(({ id }) => id === playthrough.id);
+  return (
+    <Row
+      leading={<Well glyph="cards" colour={NAMED_HUES.Violet} />}
+      title={playthrough.name}
+      detail={describeHoldings(holdingsOf(playthrough))}
+      lines={3}
+    >
+      {hasProgress && own && own.name !== playthrough.name && (
+        <Text variant="caption" tone="accent">{`Would merge into “${own.name}”`}</Text>
+      )}
+    </Row>
   );
 }

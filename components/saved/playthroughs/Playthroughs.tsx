@@ -44,7 +44,7 @@ export function PlaythroughsRow() {
       <Row
         leading={<Well glyph="cards" colour={NAMED_HUES.Violet} />}
         title="Playthroughs"
-        detail={name ?? 'Start afresh and keep this one.'}
+        detail={name ?? 'Start afresh, keep this one.'}
         onPress={() => setOpen(true)}
       />
       <PlaythroughSheet open={open} onClose={() => setOpen(false)} />
