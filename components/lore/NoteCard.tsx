@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card, Stressed, Tap, Text, Tick } from '@/components/ui';
+import { Card, Icon, layout, Stressed, Tap, Text, Tick } from '@/components/ui';
 import { space } from '@/constants/metrics';
 import { face } from '@/constants/type';
+import { useCatalog } from '@/hooks/useCatalog';
 import { useOpen } from '@/hooks/useOpen';
 import { excerptOf } from '@/lib/lore';
 import type { LoreNote } from '@/lib/schema';
@@ -13,6 +14,7 @@ import { useNoteMark } from './useNoteMark';
 export function NoteCard({ note, query }: { note: LoreNote; query: Query }) {
   const open = useOpen();
   const mark = useNoteMark(note);
+  const region = useCatalog().marker(note.markerId)?.region;
   return (
     <Card
       testID={`note-${note.id}`}
@@ -30,11 +32,20 @@ export function NoteCard({ note, query }: { note: LoreNote; query: Query }) {
         <Text variant="strong" tone="fadedInk" numberOfLines={2} style={styles.excerpt}>
           <Stressed {...excerptOf(note, query)} />
         </Text>
+        {Boolean(region) && (
+          <View style={styles.place}>
+            <Icon name="location" size="xs" tone="accent" />
+            <Text variant="caption" tone="fadedInk" numberOfLines={1} style={layout.fill}>
+              {region}
+            </Text>
+          </View>
+        )}
       </Tap>
       {mark && (
         <Tap
           role="checkbox"
           aria-label="Found"
+          accessibilityHint={note.title}
           aria-checked={mark.found}
           onPress={mark.toggle}
           style={styles.tick}
@@ -57,5 +68,6 @@ const styles = StyleSheet.create({
   },
   besideTick: { paddingRight: 0 },
   excerpt: { fontFamily: face.lore },
+  place: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.xs },
   tick: { justifyContent: 'center', paddingLeft: space.md, paddingRight: space.lg },
 });

@@ -20,7 +20,7 @@ export function Words({ children }: Props) {
   return (
     <Text
       variant={voice.lettering ?? voice.setting.body}
-      tone={voice.setting.ink}
+      tone={voice.bold ? voice.setting.boldInk : voice.setting.ink}
       style={[familyOf(voice), { textAlign: voice.align }]}
     >
       {children}

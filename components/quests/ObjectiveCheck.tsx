@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { layout, Tap, Text, Tick } from '@/components/ui';
+import { Tap, Text, Tick } from '@/components/ui';
 import { space, TOUCH_TARGET } from '@/constants/metrics';
+import { face, lettering } from '@/constants/type';
 import { useIsObjectiveDone } from '@/hooks/useQuests';
 import type { Objective } from '@/lib/schema';
 
@@ -15,13 +16,14 @@ interface Props {
   number?: number;
   /** Stressed as the step to do now. */
   next?: boolean;
-  lines?: number;
+  /** Two lines high whatever its text, so that one objective can take another's place. */
+  fixed?: boolean;
   onToggle?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** An objective as a checkbox, the whole row of which is the target. */
-export function ObjectiveCheck({ objective, number, next, lines, onToggle, style }: Props) {
+export function ObjectiveCheck({ objective, number, next, fixed, onToggle, style }: Props) {
   const done = useIsObjectiveDone(objective);
   const { toggle } = useTicking(objective.questId);
   const [wasLast, setWasLast] = useState(false);
@@ -36,7 +38,7 @@ export function ObjectiveCheck({ objective, number, next, lines, onToggle, style
         onToggle?.();
         setWasLast(toggle(objective.id));
       }}
-      style={[styles.row, style]}
+      style={[styles.row, fixed && styles.fixed, style]}
     >
       <View aria-hidden style={styles.box}>
         <Text variant="figure" tone={ringTone} allowFontScaling={false} style={styles.number}>
@@ -48,8 +50,8 @@ export function ObjectiveCheck({ objective, number, next, lines, onToggle, style
       <Text
         variant="strong"
         tone={done ? 'muted' : 'text'}
-        numberOfLines={lines}
-        style={[layout.fill, done && styles.struck]}
+        numberOfLines={fixed ? 2 : undefined}
+        style={[styles.text, done && styles.struck]}
       >
         {objective.text}
       </Text>
@@ -58,16 +60,17 @@ export function ObjectiveCheck({ objective, number, next, lines, onToggle, style
 }
 
 const styles = StyleSheet.create({
-  // As tall with one line as with two.
   row: {
     minHeight: TOUCH_TARGET + space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
+  fixed: { minHeight: 2 * (lettering.strong.lineHeight + space.sm) },
   box: { alignItems: 'center', justifyContent: 'center' },
   number: { position: 'absolute' },
-  // Not lighter as well, or a tick could wrap the text anew and move the rows below.
+  // One weight in every state, or a tick could wrap the text anew and move the rows below.
+  text: { flex: 1, fontFamily: face.semibold },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -18,6 +18,7 @@ export function QuestRow({ quest }: { quest: Quest }) {
       leading={<QuestWell quest={quest} />}
       title={quest.name}
       detail={next ? `Next: ${next.text}` : progress.state}
+      chevron={false}
       trailing={<QuestCount progress={progress} />}
       onPress={() => open({ name: 'Quest', params: { id: quest.id } })}
     >

@@ -22,7 +22,7 @@ export function QuestActions({ questId }: { questId: string }) {
     <View style={styles.actions}>
       <View>
         <Button
-          kind="tinted"
+          kind="outlined"
           tone="done"
           icon="checkmark-done"
           label="Complete quest"

@@ -28,7 +28,7 @@ export function QuestDetail({ quest }: { quest: Quest }) {
   };
 
   return (
-    <ScreenScroll ref={page} onScroll={onScroll}>
+    <ScreenScroll ref={page} onScroll={onScroll} scrollEventThrottle={16}>
       {Boolean(quest.description) && <Text tone="muted">{quest.description.trim()}</Text>}
       <ComesFirst quest={quest} />
       <Checklist

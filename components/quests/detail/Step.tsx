@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Markdown } from '@/components/markdown/Markdown';
 import { RoundButton, useTheme } from '@/components/ui';
-import { wash } from '@/constants/colour';
 import { corner, space, stroke } from '@/constants/metrics';
 import type { Objective } from '@/lib/schema';
 
@@ -33,7 +32,7 @@ export function Step({ ref, objective, number, next, guided, pointed, onLocate }
       testID={pointed ? 'pointed-step' : undefined}
       style={[
         styles.step,
-        next && { backgroundColor: wash(colours.accentFill[0], colours.card, 0.09) },
+        next && { backgroundColor: colours.accentWash },
         pointed && { borderColor: colours.accent },
       ]}
     >

@@ -15,7 +15,7 @@ import { MOVE_ON_MS } from '../useTicking';
 interface StepProps {
   objective: Objective;
   next: boolean;
-  lines?: number;
+  fixed?: boolean;
   onToggle?: () => void;
 }
 
@@ -57,7 +57,7 @@ export function NextStep({ progress: { state, done, next }, style }: NextProps) 
   if (!shown) return null;
   return (
     <Arrival key={shown.id} animated={tapped !== undefined} style={style}>
-      <CardStep objective={shown} next lines={2} onToggle={() => setTapped({ held: shown })} />
+      <CardStep objective={shown} next fixed onToggle={() => setTapped({ held: shown })} />
     </Arrival>
   );
 }
