@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 
 import { unlessUnchanged } from '@/dev/scripts/unlessUnchanged';
+import { inParallel } from '@/publisher/parallel';
 import { publish } from '@/publisher/publish';
 import { showProgress } from '@/publisher/terminal/progress';
 
@@ -30,6 +31,7 @@ const MAP_INPUTS = [
   'places',
   'sea',
   'layers.ts',
+  'build.ts',
   'source/markers',
 ];
 
@@ -55,7 +57,9 @@ async function drawPictures(pictures: WantedPicture[]) {
   const spotPicture = await spotPictures(MAP);
   const draw = (picture: WantedPicture) =>
     'spot' in picture ? spotPicture(picture.spot) : itemPicture(picture.icon, picture.tint);
-  await Promise.all(pictures.map((picture) => draw(picture).toFile(join(PICTURES, picture.file))));
+  await inParallel(pictures, async (picture) => {
+    await draw(picture).toFile(join(PICTURES, picture.file));
+  });
 }
 
 async function publishSite() {

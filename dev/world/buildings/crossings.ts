@@ -5,7 +5,7 @@ import type { Point } from '@/lib/geometry';
 import { faded, INK, lit, shaded, SHADOW, STONE, TIMBER } from '../drawing/colour';
 import type { Pen } from '../drawing/pen';
 import { polylines, ribbon } from '../drawing/shapes';
-import { HIGHWAYS, RIVERS, TRAILS } from '../geography/routes';
+import { HIGHWAYS, TRAILS } from '../geography/routes';
 import { dry } from '../geography/terrain';
 import {
   along,

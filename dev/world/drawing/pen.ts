@@ -7,8 +7,8 @@ import { faded, INK } from './colour';
 import { ellipse, polyline } from './shapes';
 
 /** SVG path data, or points to join. */
-export type Shape = string | Line;
-export type Paint = SKRSContext2D['fillStyle'];
+type Shape = string | Line;
+type Paint = SKRSContext2D['fillStyle'];
 
 const INK_WIDTH = 1.7;
 

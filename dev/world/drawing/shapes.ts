@@ -57,6 +57,16 @@ export function ribbon(points: Line, widthAt: (share: number) => number): string
   return `${polyline([...edge(1), ...reversed(edge(-1))])}Z`;
 }
 
+/** A brush stroke that thins to nothing. */
+export function tapering(points: Line, width: number): string {
+  return ribbon(points, (share) => width * (1 - share));
+}
+
+/** A brush stroke that is widest in its middle. */
+export function swelling(points: Line, width: number): string {
+  return ribbon(points, (share) => width * Math.sin(share * Math.PI) ** 0.8);
+}
+
 /** An oval with a scalloped edge: a tree's crown, a bush or a puff of smoke. */
 export function billow(
   random: Random,

@@ -34,7 +34,7 @@ export const WATERLINE = SHORELINE.map((ring) =>
   ring.map((point) => moved(point, 0, BANK_HEIGHT + cliffHeight(point.x, point.y))),
 );
 
-export const toShore = distanceTo([...SHORELINE, ...WATERLINE].flat(), 8);
+const toShore = distanceTo([...SHORELINE, ...WATERLINE].flat(), 8);
 
 /** How far out on the water a point is; negative on land. */
 export const offshore = sampled((x, y) => (dry(x, y) > 0 ? -1 : 1) * toShore(x, y), 8);

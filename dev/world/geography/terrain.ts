@@ -117,7 +117,7 @@ export type Ground =
   | 'town'
   | 'road';
 
-/** What the map shows at a point. The frozen lake and the fen's pools count as lake. */
+/** What the map shows at a point. The frozen lake and the fen's pools count as lake, meres as marsh. */
 export function groundAt(point: Point): Ground {
   const { x, y } = point;
   if (land(x, y) < 0) return 'sea';
@@ -127,6 +127,7 @@ export function groundAt(point: Point): Ground {
     return 'town';
   }
   if (toRoad(x, y) < 16) return 'road';
+  if (meres(x, y) > 0) return 'marsh';
   if (land(x, y) < 60 || tarn(x, y) > -45) return 'shore';
   if (mountains(x, y) > 0) return 'mountain';
   if (woods(x, y) > 0) return 'forest';

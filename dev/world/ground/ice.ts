@@ -1,6 +1,6 @@
 import { faded, SNOW } from '../drawing/colour';
 import type { Pen } from '../drawing/pen';
-import { polylines, ribbon } from '../drawing/shapes';
+import { polylines, tapering } from '../drawing/shapes';
 import { ice } from '../geography/terrain';
 import { contoursOf } from '../maths/contours';
 import { crack } from '../maths/lines';
@@ -16,10 +16,7 @@ export function paintFrozenLake(pen: Pen) {
     pen.at({ x: 0, y: 12 }, () => pen.fill(sheet, '#C4E9F3'));
     for (const depth of [36, 80, 125]) pen.fill(polylines(deeperThan(depth)), '#58B2DC3D');
     for (const start of scatter(random, 95, (x, y) => Number(ice(x, y) > 0))) {
-      pen.fill(
-        ribbon(crack(random, start, 24), (share) => 4 - share * 3.5),
-        faded(SNOW, 0.9),
-      );
+      pen.fill(tapering(crack(random, start, 24), 4), faded(SNOW, 0.9));
       pen.stroke(`M${start.x} ${start.y}m20 30l34-22m-14 24l20-13`, faded(SNOW, 0.4), 4);
     }
   });

@@ -18,10 +18,10 @@ const SOILS: Record<RegionId, [low: string, high: string]> = {
   rimefell: ['#A9BDB0', '#C9D3C6'],
   blackpine: ['#5E8F62', '#93AF72'],
   cairnmoor: ['#A3A872', '#CBBC8C'],
-  hallow: ['#88BC62', '#C4D77E'],
+  hallow: ['#82BC68', '#BFDA84'],
   russetwood: ['#C4A24F', '#E3C672'],
   fen: ['#718F58', '#A5AE6A'],
-  hearthmead: ['#A9C565', '#DCD985'],
+  hearthmead: ['#BCCB68', '#EBDB8A'],
   cinderhorn: ['#8F7662', '#B39772'],
   saltwrack: ['#B5CC7E', '#E3DC9C'],
 };

@@ -4,7 +4,7 @@ import { polyline, polylines } from '../drawing/shapes';
 import { pigment, wash } from '../drawing/wash';
 import { byRegion } from '../geography/regions';
 import { offshore } from '../geography/shoreline';
-import { land } from '../geography/terrain';
+import { land, tarn } from '../geography/terrain';
 import { contoursOf } from '../maths/contours';
 import { type Field, sampled, WORLD_SIZE } from '../maths/field';
 import { ramp } from '../maths/numbers';
@@ -28,6 +28,7 @@ const RIPPLES = [
 
 const swell = sampled(noiseFor('swell', 1100, 4));
 const inland = sampled(land, 32);
+const lake = sampled(tarn, 64);
 const peat = byRegion({ fen: 1 });
 const coral = byRegion({ saltwrack: 1 });
 
@@ -46,6 +47,7 @@ export function paintWater(pen: Pen) {
     glaze(SHALLOWS, 1);
     glaze(SHELF, ramp(deep, -30, 170));
     glaze(DEEPS, ramp(deep, 110, 520));
+    glaze(DEEPS, ramp(lake(x, y), 50, 300) * 0.6);
     glaze(LAGOON, coral(x, y) * ramp(deep, 330, 0) * 0.6);
     glaze(PEAT_WATER, peat(x, y) * ramp(inland(x, y), -80, 120) * 0.75);
     glaze(OPEN_SEA, ramp(deep, 330, 1100));

@@ -50,7 +50,7 @@ const HEATH = '#A67CA0';
 const LOWEST_PEAK = 85;
 
 function rockAt(point: Point): Rock {
-  if (snow(point.x, point.y - 200) > 0) return GLACIAL;
+  if (snow(point.x, point.y - 90) > 0) return GLACIAL;
   return regionAt(point) === 'cinderhorn' ? BASALT : GRANITE;
 }
 
@@ -59,11 +59,11 @@ const FOOT = line([-0.9, 0.1, -0.4, 0.1, 0, 0.1, 0.4, 0.1, 0.9, 0.1]);
 const FACE = line([-0.55, -0.2, 0, -0.2, 0.55, -0.2, -0.3, -0.5, 0.3, -0.5, 0, -0.55, 0, -0.9]);
 
 const isOnLand = ({ x, y }: Point) => offshore(x, y) < -12;
-const hidesNothing = ({ x, y }: Point) =>
-  toRoad(x, y) > 30 && toPlace(x, y) > 0 && toSite(x, y) > 70 && ice(x, y) < 0;
 
 function fits(foot: Point, height: number): boolean {
   const placed = (points: Line) => points.map(({ x, y }) => moved(foot, x * height, y * height));
+  const hidesNothing = ({ x, y }: Point) =>
+    toRoad(x, y) > 30 && toPlace(x, y) > 0 && toSite(x, y) > 40 + height * 0.25 && ice(x, y) < 0;
   return placed(FOOT).every(isOnLand) && placed([...FOOT, ...FACE]).every(hidesNothing);
 }
 

@@ -1,6 +1,6 @@
 import { faded, lit, shaded } from '../drawing/colour';
 import type { Drawing } from '../drawing/figure';
-import { polyline, repeated, ribbon } from '../drawing/shapes';
+import { polyline, repeated, swelling } from '../drawing/shapes';
 import { along, curveThrough, line } from '../maths/lines';
 import type { Random } from '../maths/random';
 
@@ -48,9 +48,6 @@ export function hill(random: Random, turf: string): Drawing {
       ),
     );
     pen.stroke(hatching, faded(ink, 0.4), 1.4);
-    pen.fill(
-      ribbon(brow, (share) => 4 * Math.sin(share * Math.PI)),
-      ink,
-    );
+    pen.fill(swelling(brow, 4), ink);
   };
 }

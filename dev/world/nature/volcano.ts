@@ -1,7 +1,7 @@
 import { smoke } from '../buildings/fire';
 import { faded } from '../drawing/colour';
 import type { Drawing } from '../drawing/figure';
-import { ellipse, ribbon } from '../drawing/shapes';
+import { ellipse, tapering } from '../drawing/shapes';
 import { paintLava } from '../ground/lava';
 import { along, curveThrough, jagged, line, moved, ORIGIN, reversed } from '../maths/lines';
 import { randomFor } from '../maths/random';
@@ -52,16 +52,9 @@ export const volcano: Drawing = (pen) => {
   pen.fill(lee, shade);
   for (const { crest, slope, sunny } of ribs) {
     pen.fill(slope, sunny ? '#94766C66' : shade);
-    pen.fill(
-      ribbon(crest, (share) => 3.2 * (1 - share)),
-      faded(SOOT, 0.8),
-    );
+    pen.fill(tapering(crest, 3.2), faded(SOOT, 0.8));
   }
-  for (const edge of [west, east])
-    pen.fill(
-      ribbon(edge, (share) => 6.5 * (1 - share ** 2)),
-      SOOT,
-    );
+  for (const edge of [west, east]) pen.fill(tapering(edge, 8), SOOT);
   pen.solid(rim, pen.gradient(-36, 20, ['#4A2226', '#C8401A']), SOOT, 4);
   paintLava(
     pen,

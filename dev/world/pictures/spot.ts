@@ -5,10 +5,10 @@ import type { Point } from '@/lib/geometry';
 
 import { WORLD_SIZE } from '../maths/field';
 
-const WIDTH = 880;
-const HEIGHT = 440;
+const WIDTH = 1040;
+const HEIGHT = 520;
 /** Buildings rise from their spot, so it sits below the middle. */
-const SPOT_HEIGHT = 0.58;
+const SPOT_HEIGHT = 0.66;
 
 const VIGNETTE = `
   <svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">

@@ -1,6 +1,6 @@
 import { spire, tower } from '../buildings/tower';
 import { crenellated, wall } from '../buildings/wall';
-import { DOORWAY, faded, INK, lit, shaded, SNOW } from '../drawing/colour';
+import { DOORWAY, faded, INK, lit, SNOW } from '../drawing/colour';
 import { type Drawing, type Figure, scene, stand, standAll } from '../drawing/figure';
 import { ellipse, pointedArch, repeated, upright } from '../drawing/shapes';
 import { line, oval } from '../maths/lines';

@@ -95,8 +95,8 @@ export const TOWNS: Town[] = [
     id: 'foxhollow',
     wall: PLASTER,
     walling: 'timbered',
-    roofs: ['#C99A48', '#B5823C', '#DDB45C'],
-    paving: '#EBD9A4',
+    roofs: ['#C99A48', '#A87238', '#8F6A3A'],
+    paving: '#C3C777',
     sights: [
       stand(hall({ wall: PLASTER, roof: '#B5823C', walling: 'timbered' }), 10, -64),
       stand(broadleaf(random, '#CB4F2B'), 44, 40, 1.4),
@@ -104,10 +104,10 @@ export const TOWNS: Town[] = [
   },
   {
     id: 'slagford',
-    wall: '#B98A72',
+    wall: '#DDB595',
     walling: 'stone',
-    roofs: ['#4E4A58', '#8F4632', '#66606C'],
-    paving: '#A08C7A',
+    roofs: ['#4E4A58', '#B8553A', '#66606C'],
+    paving: '#BBA58A',
     sights: [
       stand(chimney(120), -44, -60),
       stand(chimney(92), 100, -10),
