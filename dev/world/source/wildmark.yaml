@@ -1,3 +1,5 @@
+# map.jpg and pictures/ are drawn by ../build.ts. A picture is drawn from its name:
+# <game-icons name>--<tint>.webp for a thing, spot--<marker id>.webp for a place.
 game:
   name: Tarnhallow
   publisher: Example Games
