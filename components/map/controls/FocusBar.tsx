@@ -32,6 +32,7 @@ export function FocusBar({ focus, request, onClear }: Props) {
     );
   }
 
+  const figure = count === 1 ? undefined : formatCount(count);
   const stillAhead = request.plan ?? request.steps;
   const markAll = () => {
     feelSuccess();
@@ -46,8 +47,8 @@ export function FocusBar({ focus, request, onClear }: Props) {
         surface="floating"
         testID="focus"
         label={focus.label}
-        count={count === 1 ? undefined : formatCount(count)}
-        aria-label={`Clear focus: ${focus.label}`}
+        count={figure}
+        aria-label={['Clear focus:', focus.label, figure].join(' ').trim()}
         trailingIcon="close-circle"
         onPress={onClear}
       />
