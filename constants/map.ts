@@ -13,17 +13,17 @@ export const mapColours = {
   paper: PAPER,
   rim: WHITE,
   shadow: withAlpha(INK, 0.24),
-  ring: withAlpha(WHITE, 0.45),
+  ring: withAlpha(WHITE, 0.55),
   nameplate: withAlpha(PAPER, 0.92),
-  found: '#22B45A',
+  found: '#86E3A4',
   /** Not quite opaque, so that a coarser tile shows through. */
   missingTile: withAlpha(PARCHMENT, 0.8),
 } as const;
 
 export const FOUND_OPACITY = 0.4;
+export const RING_WIDTH = 3;
 
 export const mapLettering = {
-  count: { fontFamily: face.heavy, fontSize: 11, lineHeight: 16 },
   name: { fontFamily: face.bold, fontSize: 12, lineHeight: 20 },
   region: { fontFamily: face.loreBoldItalic, fontSize: 19, lineHeight: 26, letterSpacing: 0.8 },
   place: { fontFamily: face.loreBoldItalic, fontSize: 16, lineHeight: 26, letterSpacing: 0.4 },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/components/ui';
 
 import { useCamera } from './camera/useCamera';
-import { useDesktopMoves } from './gestures/useDesktopMoves';
+import { useWheelAndKeys } from './gestures/useWheelAndKeys';
 import { pinRoom } from './pins/shapes';
 import { Scene } from './Scene';
 import type { WorldMapProps } from './types';
@@ -15,7 +15,7 @@ export function WorldMap({ ref, testID = 'map', style, background, ...props }: W
   const view = useRef<View>(null);
   const room = pinRoom(props.pinStyle ?? 'pin', props.markerScale ?? 1);
   const { rig, stage, move, onLayout } = useCamera(ref, props, room);
-  useDesktopMoves(view, move);
+  useWheelAndKeys(view, move);
 
   return (
     <View

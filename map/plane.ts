@@ -52,3 +52,9 @@ export function boxAround(points: readonly Point[]): Box {
 export function overlap(a: Box, b: Box): boolean {
   return a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 }
+
+export function sharedArea(a: Box, b: Box): number {
+  if (!overlap(a, b)) return 0;
+  const across = Math.min(a.right, b.right) - Math.max(a.left, b.left);
+  return across * (Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top));
+}

@@ -1,24 +1,31 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import Animated, { type DerivedValue } from 'react-native-reanimated';
 
 import { mapColours, mapLettering } from '@/constants/map';
-import type { MapLabel } from '@/lib/schema';
 import { haloLayers } from '@/platform/halo';
 
 import { useSteadiness, type Steadiness } from '../camera/useSteadiness';
+import { middleOf } from '../plane';
 import { useFadeIn } from '../useFadeIn';
-import { labelKind } from './inView';
+import { labelKind, type PlacedLabel } from './placement';
 
 interface Props {
-  labels: readonly MapLabel[];
+  labels: readonly PlacedLabel[];
   scale: DerivedValue<number>;
 }
 
 const WIDTH = 320;
 const HALO = haloLayers(mapColours.paper);
 
-function PlaceLabel({ label, steadiness }: { label: MapLabel; steadiness: Steadiness }) {
-  const place = { left: label.x - WIDTH / 2, top: label.y - mapLettering.place.lineHeight / 2 };
+// Memoised by hand: the compiler cannot skip the unchanged items of a list.
+const PlaceLabel = memo(function PlaceLabel({
+  label,
+  box,
+  steadiness,
+}: PlacedLabel & { steadiness: Steadiness }) {
+  const { x, y } = middleOf(box);
+  const place = { left: x - WIDTH / 2, top: y - mapLettering.place.lineHeight / 2 };
   const fadeIn = useFadeIn();
   const size = styles[labelKind(label)];
   return (
@@ -34,13 +41,15 @@ function PlaceLabel({ label, steadiness }: { label: MapLabel; steadiness: Steadi
       ))}
     </Animated.View>
   );
-}
+});
 
 export function PlaceLabels({ labels, scale }: Props) {
   const steadiness = useSteadiness(scale);
-  return labels.map((label) => (
-    <PlaceLabel key={`${label.x},${label.y},${label.text}`} label={label} steadiness={steadiness} />
-  ));
+  return labels.map(({ label, box }) => {
+    const { x, y } = middleOf(box);
+    // A label that has had to step aside fades in afresh.
+    return <PlaceLabel key={`${Math.round(x)},${Math.round(y)}`} {...{ label, box, steadiness }} />;
+  });
 }
 
 const styles = StyleSheet.create({

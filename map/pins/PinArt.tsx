@@ -5,13 +5,13 @@ import Svg, { Path } from 'react-native-svg';
 
 import { knownGlyph } from '@/components/ui';
 import { CONTRAST, readableOn } from '@/constants/colour';
-import { mapColours, mapLettering } from '@/constants/map';
-import { corner, space, stroke } from '@/constants/metrics';
+import { mapColours } from '@/constants/map';
 import { face } from '@/constants/type';
 import type { PinStyle } from '@/lib/appearance';
 
 import type { PinLook } from '../types';
-import { rimArc, type Shape } from './shapes';
+import { PinCount } from './PinCount';
+import type { Shape } from './shapes';
 
 interface Props extends PinLook {
   pinStyle: PinStyle;
@@ -23,8 +23,6 @@ interface Props extends PinLook {
 // The glyph is plain text: an icon component for each pin would add to what a pan has to mount.
 const glyphOf = (icon: string) =>
   String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[knownGlyph(icon)]));
-
-const shortCount = (count: number) => (count < 10_000 ? count : `${Math.round(count / 1000)}k`);
 
 /** What a pin is made of. It fills a box of its shape's size, which the caller provides. */
 export function PinArt({ colour, icon, text, pinStyle, shape, count, foundShare }: Props) {
@@ -42,15 +40,6 @@ export function PinArt({ colour, icon, text, pinStyle, shape, count, foundShare 
           strokeWidth={shape.rim}
           strokeLinejoin="round"
         />
-        {foundShare > 0 && foundShare < 1 && (
-          <Path
-            d={rimArc(shape, foundShare)}
-            fill="none"
-            stroke={mapColours.found}
-            strokeWidth={shape.rim * 2}
-            strokeLinecap="round"
-          />
-        )}
       </Svg>
       {emblem !== undefined && (
         <Text
@@ -65,18 +54,14 @@ export function PinArt({ colour, icon, text, pinStyle, shape, count, foundShare 
           {emblem}
         </Text>
       )}
-      {count > 1 && (
-        <Text allowFontScaling={false} style={styles.count}>
-          {shortCount(count)}
-        </Text>
-      )}
+      {count > 1 && <PinCount shape={shape} count={count} foundShare={foundShare} />}
     </>
   );
 }
 
-const stylesFor = memoize(({ width, head, radius, glyphSize }: Shape) =>
+const stylesFor = memoize(({ width, head, glyphSize }: Shape) =>
   StyleSheet.create({
-    figure: { overflow: 'visible' },
+    figure: { position: 'absolute', overflow: 'visible' },
     emblem: {
       position: 'absolute',
       top: 0,
@@ -88,19 +73,5 @@ const stylesFor = memoize(({ width, head, radius, glyphSize }: Shape) =>
     },
     glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), fontSize: glyphSize },
     number: { fontFamily: face.heavy, fontSize: Math.round(glyphSize * 0.9) },
-    count: {
-      ...mapLettering.count,
-      position: 'absolute',
-      left: Math.round(head.x + radius * 0.35),
-      top: Math.round(head.y - radius * 0.45 - mapLettering.count.lineHeight),
-      minWidth: mapLettering.count.lineHeight + 2 * stroke.thin,
-      paddingHorizontal: space.xs,
-      borderRadius: corner.md,
-      borderWidth: stroke.thin,
-      borderColor: mapColours.shadow,
-      backgroundColor: mapColours.rim,
-      color: mapColours.ink,
-      textAlign: 'center',
-    },
   }),
 );

@@ -4,7 +4,7 @@ import { mapColours, mapLettering } from '@/constants/map';
 import { corner } from '@/constants/metrics';
 
 import type { Mark } from './marks';
-import { NAME_PADDING, nameGap, WIDEST_NAME } from './names';
+import { NAME_PADDING, headReach, WIDEST_NAME } from './names';
 import type { Shape } from './shapes';
 
 interface Props extends Pick<Mark, 'name' | 'emphasis'> {
@@ -13,7 +13,7 @@ interface Props extends Pick<Mark, 'name' | 'emphasis'> {
 }
 
 export function PinName({ name, side, shape, emphasis }: Props) {
-  const gap = nameGap(shape, emphasis);
+  const gap = headReach(shape, emphasis);
   const left = shape.head.x + (side === 'right' ? gap : -gap - WIDEST_NAME);
   const top = shape.head.y - mapLettering.name.lineHeight / 2;
   return (

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/components/ui';
-import { mapColours } from '@/constants/map';
-import { corner, duration, stroke } from '@/constants/metrics';
+import { mapColours, RING_WIDTH } from '@/constants/map';
+import { corner, duration } from '@/constants/metrics';
 
 import { ringRadius, type Shape } from './shapes';
 
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   ring: {
     position: 'absolute',
     borderRadius: corner.pill,
-    borderWidth: stroke.thick,
+    borderWidth: RING_WIDTH,
     backgroundColor: mapColours.ring,
   },
 });

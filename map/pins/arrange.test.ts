@@ -139,18 +139,19 @@ describe('arranging', () => {
     expect(fading.length).toBeLessThan(after.rows.length);
   });
 
-  it('shows labels within their zooms, clear of each other and of pins’ names', () => {
+  it('shows labels within their zooms, aside from pins', () => {
     const labels = [
       { text: 'Northwood', x: 4000, y: 3000, maxZoom: 3 },
       { text: 'The Mill', x: 4060, y: 2980, minZoom: 2 },
     ];
     const at = (zoom) =>
       arrange(castOf([pin('Alder', 4000, 3000)], { labels }), regionAt(zoom, 4000, 3000));
-    expect([1, 3, 5].map((zoom) => at(zoom).labels)).toEqual([
+    expect([1, 3, 5].map((zoom) => at(zoom).labels.map(({ label }) => label))).toEqual([
       [labels[0]],
-      [labels[0]],
+      labels,
       [labels[1]],
     ]);
+    expect(at(1).labels[0].box.top).toBeGreaterThan(3000);
     expect(drawnMarks(at(5))[0].nameSide).toBe('left');
   });
 

@@ -5,12 +5,12 @@ import type { MapExtent } from '@/lib/geometry';
 import type { MapLabel } from '@/lib/schema';
 
 import { scaleAt } from '../camera/projection';
-import type { Region } from '../camera/useRegion';
+import type { Region } from '../camera/region';
 import { notchWithinBudget, PIN_BUDGET, spacingAt } from '../clusters/spacing';
-import { labelsInView } from '../labels/inView';
+import { placeLabels, type PlacedLabel } from '../labels/placement';
 import { contains } from '../plane';
 import { clusterMark, type Mark, type MarkSource } from './marks';
-import { withNames } from './names';
+import { footprintOf, withNames } from './names';
 import { regroup, reseat, seatedMarks, type Row } from './seats';
 import { shapeOf } from './shapes';
 
@@ -27,7 +27,7 @@ export interface Arrangement {
   cast: Cast;
   region: Region;
   notches: number;
-  labels: readonly MapLabel[];
+  labels: readonly PlacedLabel[];
   rows: readonly Row[];
   /** These lie over the others. */
   focusedRows: readonly Row[];
@@ -59,11 +59,13 @@ export function arrange(cast: Cast, region: Region, before?: Arrangement): Arran
   const notches = notchWithinBudget(countAt, sameZoom ? before.notches : 0);
 
   const scale = scaleAt(region.zoom, map);
-  const labels = labelsInView(cast.labels, region, scale);
-  let marks = marksIn(cast, region, spacing(notches));
-  if (region.zoom >= Math.min(NAMES_ZOOM, map.maxZoom)) {
-    marks = withNames(marks, labels, scale, (mark) => shapeFor(cast, mark));
-  }
+  const unnamed = marksIn(cast, region, spacing(notches));
+  const footprints = unnamed.map((mark) => footprintOf(mark, shapeFor(cast, mark), scale));
+  const settled = sameZoom ? before.labels : [];
+  const labels = placeLabels(cast.labels, { region, scale, footprints, settled });
+  const labelBoxes = labels.map(({ box }) => box);
+  const showNames = region.zoom >= Math.min(NAMES_ZOOM, map.maxZoom);
+  const marks = showNames ? withNames(footprints, labelBoxes, scale) : unnamed;
 
   const seat = (rows: readonly Row[] = [], some: Mark[]) =>
     sameZoom && before.notches === notches

@@ -1,60 +1,56 @@
-import mapValues from 'lodash/mapValues';
 import sortBy from 'lodash/sortBy';
 
 import { mapLettering } from '@/constants/map';
 import { space } from '@/constants/metrics';
-import type { MapLabel } from '@/lib/schema';
 
-import { labelBox } from '../labels/inView';
 import { overlap, type Box } from '../plane';
 import type { Mark } from './marks';
 import { ringRadius, type Shape } from './shapes';
 
 export const NAME_PADDING = space.sm;
 export const WIDEST_NAME = 168;
-/** A guess at a letter's width for its height, since text cannot be measured beforehand. */
+/** Of the font's size. Text cannot be measured before it is drawn. */
 const LETTER_WIDTH = 0.56;
 
-function nameWidth(name: string): number {
-  const letters = name.length * mapLettering.name.fontSize * LETTER_WIDTH;
-  return Math.min(Math.ceil(letters) + 2 * NAME_PADDING, WIDEST_NAME);
+/** The map pixels that a mark covers. */
+export interface Footprint extends Box {
+  mark: Mark;
+  headY: number;
 }
 
-/** How far from the middle of a pin's head its name starts. */
-export function nameGap(shape: Shape, emphasis: Mark['emphasis']): number {
+/** How far a pin reaches from the middle of its head, which is where its name starts. */
+export function headReach(shape: Shape, emphasis: Mark['emphasis']): number {
   return emphasis === 'plain' ? shape.width / 2 : ringRadius(shape) + space.hair;
 }
 
+export function footprintOf(mark: Mark, shape: Shape, scale: number): Footprint {
+  const reach = headReach(shape, mark.emphasis) / scale;
+  const headY = mark.y - (shape.anchor.y - shape.head.y) / scale;
+  const bottom = Math.max(headY + reach, mark.y);
+  return { mark, headY, left: mark.x - reach, top: headY - reach, right: mark.x + reach, bottom };
+}
+
+function nameBoxes({ mark, headY, left, right }: Footprint, scale: number) {
+  const { fontSize, lineHeight } = mapLettering.name;
+  const letters = mark.name.length * fontSize * LETTER_WIDTH;
+  const width = Math.min(letters + 2 * NAME_PADDING, WIDEST_NAME) / scale;
+  const [top, bottom] = [headY - lineHeight / 2 / scale, headY + lineHeight / 2 / scale];
+  return {
+    right: { left: right, top, right: right + width, bottom },
+    left: { left: left - width, top, right: left, bottom },
+  };
+}
+
 /** Names each single pin whose name would cover no pin, label or name. Ringed pins go first. */
-export function withNames(
-  marks: Mark[],
-  labels: readonly MapLabel[],
-  scale: number,
-  shapeFor: (mark: Mark) => Shape,
-): Mark[] {
-  const placed = marks.map((mark) => {
-    const shape = shapeFor(mark);
-    const gap = nameGap(shape, mark.emphasis);
-    const x = mark.x * scale;
-    const y = mark.y * scale - shape.anchor.y + shape.head.y;
-    const bottom = Math.max(y + shape.radius, mark.y * scale);
-    return { mark, y, box: { left: x - gap, top: y - gap, right: x + gap, bottom } };
-  });
-  const labelled = labels.map((label) => mapValues(labelBox(label, scale), (edge) => edge * scale));
-  const taken: Box[] = [...placed.map(({ box }) => box), ...labelled];
-
-  function claim(left: number, width: number, y: number): boolean {
-    const half = mapLettering.name.lineHeight / 2;
-    const wanted: Box = { left, top: y - half, right: left + width, bottom: y + half };
-    const free = !taken.some((box) => overlap(box, wanted));
-    if (free) taken.push(wanted);
-    return free;
-  }
-
-  return sortBy(placed, ({ mark }) => mark.emphasis === 'plain').map(({ mark, y, box }) => {
+export function withNames(footprints: Footprint[], labels: Box[], scale: number): Mark[] {
+  const taken = [...footprints, ...labels];
+  return sortBy(footprints, ({ mark }) => mark.emphasis === 'plain').map((footprint) => {
+    const { mark } = footprint;
     if (mark.count > 1 || !mark.name) return mark;
-    const width = nameWidth(mark.name);
-    if (claim(box.right + 1, width, y)) return { ...mark, nameSide: 'right' };
-    return claim(box.left - 1 - width, width, y) ? { ...mark, nameSide: 'left' } : mark;
+    const boxes = nameBoxes(footprint, scale);
+    const sides = ['right', 'left'] as const;
+    const nameSide = sides.find((side) => !taken.some((box) => overlap(box, boxes[side])));
+    if (nameSide) taken.push(boxes[nameSide]);
+    return nameSide ? { ...mark, nameSide } : mark;
   });
 }

@@ -5,7 +5,7 @@ import type { Point } from '@/lib/geometry';
 
 import type { Move } from '../camera/aim';
 import { toScreen, type Frame } from '../camera/projection';
-import { layoutZoom } from '../camera/useRegion';
+import { layoutZoom } from '../camera/region';
 import { groupPins } from '../clusters/grouping';
 import { boxAround, middleOf } from '../plane';
 import type { Camera } from '../types';

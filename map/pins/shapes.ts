@@ -14,6 +14,7 @@ export interface Shape {
   radius: number;
   rim: number;
   glyphSize: number;
+  countSize: number;
   /** Svg paths. */
   outline: string;
   shadow: string;
@@ -27,6 +28,7 @@ const MEASURES = {
 } satisfies Record<PinStyle, object>;
 
 const SELECTED_GROWTH = 1.3;
+const COUNT_SIZE = 11;
 const SHADOW_DROP = 1.5;
 
 function ellipse({ x, y }: Point, across: number, down = across): string {
@@ -41,13 +43,6 @@ function teardrop(head: Point, radius: number, tail: number): string {
   const across = Math.sqrt(radius ** 2 - down ** 2);
   const round = `A${radius} ${radius} 0 1 1 ${head.x + across} ${head.y + down}`;
   return `M${head.x - across} ${head.y + down}${round}L${head.x} ${head.y + tail}z`;
-}
-
-/** Part of the head's rim, anticlockwise from the top, which keeps it clear of the count. */
-export function rimArc({ head, radius }: Shape, share: number): string {
-  const angle = share * 2 * Math.PI;
-  const end = `${head.x - radius * Math.sin(angle)} ${head.y - radius * Math.cos(angle)}`;
-  return `M${head.x} ${head.y - radius}A${radius} ${radius} 0 ${Number(share > 0.5)} 0 ${end}`;
 }
 
 function measure(style: PinStyle, markerScale: number, selected = false): Shape {
@@ -68,6 +63,7 @@ function measure(style: PinStyle, markerScale: number, selected = false): Shape 
     radius,
     rim,
     glyphSize: Math.round(MEASURES[style].glyph * scale),
+    countSize: Math.round(COUNT_SIZE * Math.sqrt(scale)),
     outline: teardrop(head, radius, tail),
     shadow: cast + onGround,
   };
@@ -76,7 +72,7 @@ function measure(style: PinStyle, markerScale: number, selected = false): Shape 
 export const shapeOf = memoize(measure, (...measures) => measures.join());
 
 /** The radius of the ring round a focused or selected pin. */
-export const ringRadius = ({ radius }: Shape) => Math.round(radius * 1.25 + 7);
+export const ringRadius = ({ radius }: Shape) => Math.round(radius * 1.25 + 8);
 
 /** How far a selected pin reaches from its position, ring and all. */
 export function pinRoom(style: PinStyle, markerScale: number) {

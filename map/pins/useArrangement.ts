@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import type { Region } from '../camera/useRegion';
+import type { Region } from '../camera/region';
 import { gatherCrowd, type Emphasis } from '../clusters/crowd';
 import { indexPins } from '../clusters/pinIndex';
 import { useFoundFlags } from '../clusters/useFoundFlags';

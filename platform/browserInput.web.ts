@@ -1,11 +1,11 @@
 import type { View } from 'react-native';
 
-import type { DesktopListeners } from './desktopInput';
+import type { BrowserListeners } from './browserInput';
 
 const PIXELS_PER_LEVEL = { wheel: 200, trackpadPinch: 70 };
 const PIXELS_PER_LINE = 33;
 
-export function watchDesktopInput(view: View | null, { onWheel, onKey }: DesktopListeners) {
+export function takeBrowserInput(view: View | null, { onWheel, onKey }: BrowserListeners) {
   const element = view as unknown as HTMLElement;
   // With `hidden`, tabbing to something outside the view would scroll the view's contents.
   element.style.overflow = 'clip';
@@ -31,5 +31,9 @@ export function watchDesktopInput(view: View | null, { onWheel, onKey }: Desktop
   for (const type of ['touchmove', 'pointermove']) {
     element.addEventListener(type, (event) => event.stopPropagation(), { passive: true, signal });
   }
+  // Otherwise a click follows each tap, and lands on whatever the tap has opened.
+  element.addEventListener('touchend', (event) => event.cancelable && event.preventDefault(), {
+    signal,
+  });
   return () => watching.abort();
 }

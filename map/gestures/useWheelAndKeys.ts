@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import type { View } from 'react-native';
 
-import { watchDesktopInput } from '@/platform/desktopInput';
+import { takeBrowserInput } from '@/platform/browserInput';
 
 import type { Move } from '../camera/aim';
 
@@ -18,11 +18,11 @@ const KEY_MOVES = new Map<string, Move>([
 ]);
 
 /** The wheel zooms at the pointer; the arrow keys pan, and plus and minus zoom. */
-export function useDesktopMoves(view: RefObject<View | null>, move: (wish: Move) => void) {
+export function useWheelAndKeys(view: RefObject<View | null>, move: (wish: Move) => void) {
   const onMove = useEffectEvent(move);
   useEffect(
     () =>
-      watchDesktopInput(view.current, {
+      takeBrowserInput(view.current, {
         onWheel: (levels, spot) => onMove({ kind: 'zoom', levels, spot }),
         onKey(key) {
           const wish = KEY_MOVES.get(key);
