@@ -4,7 +4,7 @@ import type { Point } from '@/lib/geometry';
 
 import { faded, INK, lit, shaded, SHADOW, STONE } from '../drawing/colour';
 import { type Figure, stand } from '../drawing/figure';
-import { pointedArch, repeated, roundArch } from '../drawing/shapes';
+import { pointedArch, repeated } from '../drawing/shapes';
 import { distance, moved, towards } from '../maths/lines';
 import { lerp } from '../maths/numbers';
 import type { Random } from '../maths/random';
@@ -44,18 +44,25 @@ export function wall(
   );
 }
 
+/** Up one end of a wall, along its toothed top and down the other end. */
+function parapet(length: number, height: number): string {
+  const teeth = Math.round(length / 15);
+  const half = length / teeth / 2;
+  return `M0 0V${-height}${`v-6h${half}v6h${half}`.repeat(teeth)}V0`;
+}
+
 export const crenellated =
   (height: number): Elevation =>
-  (length) => {
-    const teeth = Math.round(length / 15);
-    const half = length / teeth / 2;
-    return `M0 0V${-height}${`v-6h${half}v6h${half}`.repeat(teeth)}V0Z`;
-  };
+  (length) =>
+    `${parapet(length, height)}Z`;
 
 export const gated =
   (height: number): Elevation =>
-  (length) =>
-    crenellated(height)(length) + roundArch(length / 2, 0, height * 0.62, height * 0.8);
+  (length) => {
+    const half = height * 0.32;
+    const gateway = `H${length / 2 + half}v${-height / 2}a${half} ${half} 0 0 0 ${-half * 2} 0V0`;
+    return `${parapet(length, height)}${gateway}Z`;
+  };
 
 /** A wall whose top has crumbled in steps from one height to another. */
 export const crumbling =

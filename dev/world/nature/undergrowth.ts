@@ -4,7 +4,7 @@ import { ash, heather, room, snow } from '../geography/cover';
 import { farmed } from '../geography/farms';
 import { byRegion } from '../geography/regions';
 import { offshore } from '../geography/shoreline';
-import { land, mountains, woods } from '../geography/terrain';
+import { land, mountains, toPlace, woods } from '../geography/terrain';
 import type { Field } from '../maths/field';
 import { ramp } from '../maths/numbers';
 import { noiseFor, randomFor } from '../maths/random';
@@ -32,7 +32,7 @@ const eitherWay = (drawing: Drawing) => () => random.pick([drawing, mirrored(dra
 const KINDS: [variant: () => Drawing, odds: Field][] = [
   [
     () => sheep(random),
-    clumped('flocks', 0.8, byRegion({ hearthmead: 0.4, cairnmoor: 0.3, hallow: 0.3 })),
+    clumped('flocks', 0.78, byRegion({ hearthmead: 0.4, cairnmoor: 0.3, hallow: 0.3 })),
   ],
   [eitherWay(stag), byRegion({ russetwood: 0.014, hallow: 0.003, blackpine: 0.004 })],
   [eitherWay(wolf), byRegion({ blackpine: 0.01, rimefell: 0.004 })],
@@ -82,6 +82,8 @@ export function lilyPads(): Figure[] {
   const stillness = byRegion({ fen: 0.3, hallow: 0.04 });
   const pads = stamps(random, 56, () => lilies(random));
   const odds: Field = (x, y) =>
-    offshore(x, y) > 16 && land(x, y) > 60 ? stillness(x, y) * ramp(offshore(x, y), 110, 50) : 0;
+    offshore(x, y) > 16 && land(x, y) > 60 && toPlace(x, y) > 20
+      ? stillness(x, y) * ramp(offshore(x, y), 110, 50)
+      : 0;
   return standAll(scatter(random, 44, odds), () => pads);
 }

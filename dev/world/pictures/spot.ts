@@ -5,10 +5,10 @@ import type { Point } from '@/lib/geometry';
 
 import { WORLD_SIZE } from '../maths/field';
 
-const WIDTH = 1040;
-const HEIGHT = 520;
+const WIDTH = 1080;
+const HEIGHT = 540;
 /** Buildings rise from their spot, so it sits below the middle. */
-const SPOT_HEIGHT = 0.66;
+const SPOT_HEIGHT = 0.63;
 
 const VIGNETTE = `
   <svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">

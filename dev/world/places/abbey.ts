@@ -29,7 +29,7 @@ export function drownedAbbey(): Figure[] {
     tower({ radius, height, stone: LIMESTONE, crown: spire(VERDIGRIS, 3.2) });
   const choir = { wall: LIMESTONE, roof: VERDIGRIS, walling: 'stone' } as const;
   return [
-    stand(steeple(34, 200), 62, -50),
+    stand(steeple(33, 178), 62, -50),
     stand(house({ ...choir, length: 104, width: 58, height: 66, gable: 'right' }), 126, -6),
     wall({ x: -140, y: 4 }, { x: 34, y: -70 }, crumbling(random, 60, 112), LIMESTONE),
     wall({ x: -30, y: 56 }, { x: 100, y: 4 }, crumbling(random, 92, 40), LIMESTONE),

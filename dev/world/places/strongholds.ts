@@ -1,3 +1,5 @@
+import type { Point } from '@/lib/geometry';
+
 import { house } from '../buildings/house';
 import { battlements, broken, flaggedSpire, spire, tower } from '../buildings/tower';
 import { crenellated, crumbling, gated, wall } from '../buildings/wall';
@@ -5,8 +7,16 @@ import { TILE } from '../drawing/colour';
 import { type Drawing, type Figure, scene, stand } from '../drawing/figure';
 import { PLACES } from '../geography/gazetteer';
 import { toRoad } from '../geography/terrain';
-import { closed, line, moved, segments, towards } from '../maths/lines';
+import { closed, type Line, line, moved, segments, towards } from '../maths/lines';
 import { randomFor } from '../maths/random';
+
+/** The stretches of wall round a ring of towers, each stopping at a tower's side. */
+function betweenTowers(corners: Line): [Point, Point][] {
+  return segments(closed(corners)).map(([from, to]) => {
+    const inset = 15 / Math.hypot(to.x - from.x, (to.y - from.y) * 2);
+    return [towards(from, to, inset), towards(to, from, inset)];
+  });
+}
 
 export function keep(stone: string, roof: string): Drawing {
   const turret = (radius: number, height: number) =>
@@ -30,7 +40,7 @@ export function wickhamWalls(): Figure[] {
   const { x, y } = PLACES['wickham-cross'];
   const corners = WICKHAM_TOWERS.map((corner) => moved(corner, x, y));
   const turret = tower({ radius: 17, height: 54, crown: spire(TILE) });
-  const walls = segments(closed(corners)).map(([from, to]) => {
+  const walls = betweenTowers(corners).map(([from, to]) => {
     const middle = towards(from, to, 0.5);
     return wall(from, to, toRoad(middle.x, middle.y) < 30 ? gated(42) : crenellated(28));
   });
@@ -49,7 +59,7 @@ export function wolfstoneKeep(): Figure[] {
     gated(58),
   ];
   return [
-    ...segments(closed(corners)).map(([from, to], at) =>
+    ...betweenTowers(corners).map(([from, to], at) =>
       wall(from, to, elevations[at] ?? crenellated(44), stone),
     ),
     ...corners.map(({ x, y }, at) =>

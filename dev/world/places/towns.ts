@@ -34,6 +34,8 @@ export const TOWNS: Town[] = [
     paving: '#E4D2A6',
     sights: [
       stand(keep('#E9DFC9', '#3F6FA8'), -96, -70),
+      stand(broadleaf(random, '#63A546'), -44, -40, 0.6),
+      stand(broadleaf(random, '#63A546'), -156, -44, 0.7),
       stand(stall(BANNER), 52, -22),
       stand(stall('#3F6FA8'), 48, 52),
       stand(stall('#4E9A4E'), -52, 40),
@@ -99,7 +101,7 @@ export const TOWNS: Town[] = [
     paving: '#C3C777',
     sights: [
       stand(hall({ wall: PLASTER, roof: '#B5823C', walling: 'timbered' }), 10, -64),
-      stand(broadleaf(random, '#CB4F2B'), 44, 40, 1.4),
+      stand(broadleaf(random, '#CB4F2B'), 76, 16, 1.4),
     ],
   },
   {
