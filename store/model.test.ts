@@ -13,8 +13,9 @@ import { resetFound, selectFoundAt, toggleFound } from './found';
 import { selectDoneObjectives, toggleObjective } from './objectives';
 import { selectMarkerNote, setMarkerNote } from './pins';
 import { addPlaythrough, deletePlaythrough, switchPlaythrough } from './playthroughs';
+import { selectGoneCount } from './present';
 import { selectActivePlaythrough, selectPlaythroughs } from './select';
-import { selectFoundByCategory, selectGoneCount } from './tally';
+import { selectFoundByCategory } from './tally';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('@/test/fakes/recordStorage'));
 

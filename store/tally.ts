@@ -1,53 +1,55 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import compact from 'lodash/compact';
 import once from 'lodash/once';
 
 import type { Catalog } from '@/lib/catalog';
+import { groupBy } from '@/lib/collections';
 import type { Marker } from '@/lib/schema';
 
-import { splitTickId } from './objectives';
-import type { TableName } from './schema';
+import { type Dated, newestOf, presentIn } from './present';
 import { selectTable } from './select';
 import type { RootState } from './store';
-import { type Bucket, difference, EMPTY, idOf, type Table, valueIn } from './table';
+import { type Bucket, difference, EMPTY, type Table, valueIn } from './table';
 
-/** Counts a table's ids by group. After the first call it looks only at what has changed. */
-function createTally<Group>(name: TableName, groupOf: (id: string) => Group) {
-  let seen: Table = EMPTY;
-  let counts = new Map<Group, number>();
-  const add = (group: Group, step: number) => counts.set(group, (counts.get(group) ?? 0) + step);
-  return (state: RootState): ReadonlyMap<Group, number> => {
-    const table = selectTable(state, name);
-    if (table === seen) return counts;
-    const { added, removed } = difference(seen, table);
-    seen = table;
-    counts = new Map(counts);
-    for (const id of added) add(groupOf(id), 1);
-    for (const id of removed) add(groupOf(id), -1);
-    return counts;
-  };
+// Found marks joined with their markers. Only collectible markers count.
+
+const findsIn = weakMapMemoize((catalog: Catalog, bucket: Bucket<number>) =>
+  groupBy(
+    presentIn(catalog.marker, bucket).filter(({ row }) => row.collectible),
+    ({ row }) => row.categoryId,
+  ),
+);
+
+function addUp(groupings: ReadonlyMap<string, unknown[]>[]): ReadonlyMap<string, number> {
+  const counts = new Map<string, number>();
+  for (const groups of groupings) {
+    groups.forEach(({ length }, key) => counts.set(key, (counts.get(key) ?? 0) + length));
+  }
+  return counts;
 }
 
-const GONE = Symbol('no longer in the game data');
+const byCategory = weakMapMemoize((catalog: Catalog, table: Table<number>) =>
+  addUp(Object.values(table).map((bucket) => findsIn(catalog, bucket))),
+);
 
-const talliesFor = weakMapMemoize((catalog: Catalog) => ({
-  found: createTally<unknown>('found', (id) => {
-    const marker = catalog.marker(id);
-    return marker ? marker.collectible && marker.categoryId : GONE;
-  }),
-  favourites: createTally('favourites', (id) => !catalog.entry(id) && GONE),
-  objectives: createTally('objectives', (id) => {
-    const [questId, objectiveId] = splitTickId(id);
-    return !catalog.objectivesOf(questId).some((objective) => objective.id === objectiveId) && GONE;
-  }),
-}));
-
-/** How many collectible markers are found, by category id. */
+/** How many markers are found, by category id. */
 export const selectFoundByCategory = (state: RootState, catalog: Catalog) =>
-  talliesFor(catalog).found(state);
+  byCategory(catalog, selectTable(state, 'found'));
 
-/** How many favourites, found marks and ticks point at something that the content lacks. */
-export const selectGoneCount = (state: RootState, catalog: Catalog) =>
-  Object.values(talliesFor(catalog)).reduce((sum, tally) => sum + (tally(state).get(GONE) ?? 0), 0);
+const byRegion = weakMapMemoize((finds: Dated<Marker>[]) =>
+  groupBy(finds, ({ row }) => row.region ?? ''),
+);
+
+const inCategory = weakMapMemoize((catalog: Catalog, table: Table<number>, categoryId: string) => {
+  const lists = compact(
+    Object.values(table).map((bucket) => findsIn(catalog, bucket).get(categoryId)),
+  );
+  return { byRegion: addUp(lists.map((finds) => byRegion(finds))), latest: newestOf(lists) };
+});
+
+/** One category's count in each region ('' is "no region"), and its last few finds. */
+export const selectCategoryFinds = (state: RootState, catalog: Catalog, categoryId: string) =>
+  inCategory(catalog, selectTable(state, 'found'), categoryId);
 
 /** Counts the collectible markers of one list, and keeps up with how many of them are found. */
 export const counterFor = weakMapMemoize((markers: readonly Marker[]) => {
@@ -72,30 +74,3 @@ export const counterFor = weakMapMemoize((markers: readonly Marker[]) => {
     },
   };
 });
-
-interface Find {
-  marker: Marker;
-  foundAt: number;
-}
-
-const LATEST_FINDS = 5;
-const latestOf = (finds: Find[]) =>
-  finds.sort((a, b) => b.foundAt - a.foundAt).slice(0, LATEST_FINDS);
-
-const latestInBucket = weakMapMemoize(
-  (catalog: Catalog, bucket: Bucket<number>, categoryId: string) =>
-    latestOf(
-      Object.entries(bucket).flatMap(([key, foundAt]) => {
-        const marker = catalog.marker(idOf(key));
-        return marker?.collectible && marker.categoryId === categoryId ? { marker, foundAt } : [];
-      }),
-    ),
-);
-
-const latestInTable = weakMapMemoize((catalog: Catalog, table: Table<number>, categoryId: string) =>
-  latestOf(Object.values(table).flatMap((bucket) => latestInBucket(catalog, bucket, categoryId))),
-);
-
-/** The last few markers found in one category, newest first. */
-export const selectLatestFinds = (state: RootState, catalog: Catalog, categoryId: string) =>
-  latestInTable(catalog, selectTable(state, 'found'), categoryId);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EntryRow } from '@/components/entry/EntryRow';
 import { EntryWell } from '@/components/entry/EntryWell';
-import { Card, layout, Row, Text, useIsNarrow, useTheme, Well } from '@/components/ui';
+import { Card, layout, Row, SheetList, Text, useIsNarrow, useTheme, Well } from '@/components/ui';
 import { readableOn } from '@/constants/colour';
 import { space } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -12,22 +12,19 @@ import { useOpen } from '@/hooks/useOpen';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Entry } from '@/lib/schema';
 import { tierName } from '@/lib/tiers';
-import { selectFavouriteIds } from '@/store/favourites';
+import { selectFavourites } from '@/store/favourites';
 
 import { RowGroup, Section } from './Section';
 import { SeeAll } from './SeeAll';
 
-const SHOWN = 6;
-
 export function Favourites() {
   const catalog = useCatalog();
   const columns = useIsNarrow() ? 2 : 3;
-  const ids = useAppSelector(selectFavouriteIds);
-  const entries = [...ids].flatMap((id) => catalog.entry(id) ?? []);
+  const { count, newest, all } = useAppSelector((state) => selectFavourites(state, catalog));
   return (
     <Section title="Favourites">
-      {entries.length === 0 && <NoFavourites />}
-      {chunk(entries.slice(0, SHOWN), columns).map((line, index) => (
+      {count === 0 && <NoFavourites />}
+      {chunk(newest, columns).map((line, index) => (
         <View key={index} style={styles.line}>
           {times(columns, (column) => (
             <View key={column} style={layout.fill}>
@@ -36,15 +33,15 @@ export function Favourites() {
           ))}
         </View>
       ))}
-      <SeeAll
-        title="Favourites"
-        noun="favourites"
-        items={entries}
-        shown={SHOWN}
-        renderItem={(entry) => <EntryRow entry={entry} />}
-      />
+      <SeeAll title="Favourites" noun="favourites" count={count} shown={newest.length}>
+        <EntryList entries={all} />
+      </SeeAll>
     </Section>
   );
+}
+
+function EntryList({ entries }: { entries: () => Entry[] }) {
+  return <SheetList data={entries()} renderItem={({ item }) => <EntryRow entry={item} />} />;
 }
 
 function Tile({ entry }: { entry: Entry }) {

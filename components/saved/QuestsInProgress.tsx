@@ -5,7 +5,7 @@ import { useQuestsInProgress } from '@/hooks/useQuests';
 import type { Quest } from '@/lib/schema';
 
 import { RowGroup, Section } from './Section';
-import { SeeAll } from './SeeAll';
+import { FirstRows } from './SeeAll';
 
 const TITLE = 'Quests in progress';
 const SHOWN = 4;
@@ -27,8 +27,7 @@ export function QuestsInProgress() {
             onPress={() => open({ name: 'Quests' })}
           />
         )}
-        {quests.slice(0, SHOWN).map(rowFor)}
-        <SeeAll title={TITLE} noun="quests" items={quests} shown={SHOWN} renderItem={rowFor} />
+        <FirstRows title={TITLE} noun="quests" items={quests} shown={SHOWN} rowFor={rowFor} />
       </RowGroup>
     </Section>
   );

@@ -2,7 +2,7 @@ import { Banner } from '@/components/ui';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectHealth } from '@/store/health';
-import { selectGoneCount } from '@/store/tally';
+import { selectGoneCount } from '@/store/present';
 
 import { NOTICES } from './notices';
 

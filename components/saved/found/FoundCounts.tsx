@@ -7,7 +7,7 @@ import { OWN_PINS } from '@/lib/places/ownPins';
 import { selectPins } from '@/store/pins';
 
 import { RowGroup, Section } from '../Section';
-import { SeeAll } from '../SeeAll';
+import { FirstRows } from '../SeeAll';
 import { FoundRow } from './FoundRow';
 
 const TITLE = 'Found on the map';
@@ -22,8 +22,7 @@ export function FoundCounts() {
   return (
     <Section title={TITLE}>
       <RowGroup>
-        {counts.slice(0, SHOWN).map(rowFor)}
-        <SeeAll title={TITLE} noun="categories" items={counts} shown={SHOWN} renderItem={rowFor} />
+        <FirstRows title={TITLE} noun="categories" items={counts} shown={SHOWN} rowFor={rowFor} />
         <OwnPinsRow />
       </RowGroup>
     </Section>

@@ -2,45 +2,46 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
 
 import { useCatalog } from '@/hooks/useCatalog';
-import { useFoundCount } from '@/hooks/useFound';
+import type { FoundCount } from '@/hooks/useFound';
 import { useOpen } from '@/hooks/useOpen';
+import { useAppSelector } from '@/hooks/useStore';
 import type { ColouredCategory } from '@/lib/catalog';
-import { groupBy } from '@/lib/collections';
 import type { Marker } from '@/lib/schema';
 import { fold } from '@/lib/search';
+import { selectCategoryFinds } from '@/store/tally';
 
 import { RowGroup, Section } from '../Section';
-import { SeeAll } from '../SeeAll';
+import { FirstRows } from '../SeeAll';
 import { FoundRow } from './FoundRow';
 
-const SHOWN = 40;
-
-type Region = [name: string, markers: Marker[]];
-
-/** By name. The markers that have no region come last, under ''. */
-const regionsOf = weakMapMemoize((markers: readonly Marker[]): Region[] => {
-  const collectible = markers.filter((marker) => marker.collectible);
-  const regions = [...groupBy(collectible, ({ region }) => region ?? '')];
-  return sortBy(regions, [([name]) => name === '', ([name]) => fold(name)]);
+/** How many collectible markers each region has, by name. "No region" comes last, as ''. */
+const totalsOf = weakMapMemoize((markers: readonly Marker[]) => {
+  const totals = new Map<string, number>();
+  for (const { collectible, region = '' } of markers) {
+    if (collectible) totals.set(region, (totals.get(region) ?? 0) + 1);
+  }
+  return sortBy([...totals], [([name]) => name === '', ([name]) => fold(name)]);
 });
 
 export function Regions({ category }: { category: ColouredCategory }) {
-  const regions = regionsOf(useCatalog().markersIn(category.id));
-  if (regions.every(([name]) => name === '')) return null;
-  const rowFor = (region: Region) => (
-    <RegionRow key={region[0]} category={category} region={region} />
+  const catalog = useCatalog();
+  const { byRegion } = useAppSelector((state) => selectCategoryFinds(state, catalog, category.id));
+  const totals = totalsOf(catalog.markersIn(category.id));
+  if (totals.every(([name]) => name === '')) return null;
+
+  const rowFor = ([region, total]: [string, number]) => (
+    <RegionRow
+      key={region}
+      category={category}
+      region={region}
+      found={byRegion.get(region) ?? 0}
+      total={total}
+    />
   );
   return (
     <Section title="By region">
       <RowGroup>
-        {regions.slice(0, SHOWN).map(rowFor)}
-        <SeeAll
-          title={category.name}
-          noun="regions"
-          items={regions}
-          shown={SHOWN}
-          renderItem={rowFor}
-        />
+        <FirstRows title={category.name} noun="regions" items={totals} shown={40} rowFor={rowFor} />
       </RowGroup>
     </Section>
   );
@@ -48,13 +49,11 @@ export function Regions({ category }: { category: ColouredCategory }) {
 
 function RegionRow({
   category,
-  region: [region, markers],
-}: {
-  category: ColouredCategory;
-  region: Region;
-}) {
+  region,
+  found,
+  total,
+}: FoundCount & { category: ColouredCategory; region: string }) {
   const open = useOpen();
-  const { found, total } = useFoundCount(markers);
   const showMissing = () => open({ name: 'Map', params: { missing: category.id, region } });
   return (
     <FoundRow
