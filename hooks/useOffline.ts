@@ -4,13 +4,7 @@ import throttle from 'lodash/throttle';
 import { createContext, use, useEffect, useState } from 'react';
 
 import type { KeptPictures } from '@/content/pictures/keptPictures';
-import {
-  downloadAll,
-  emptyStock,
-  removeDownload,
-  takeStock,
-  type Stock,
-} from '@/content/pictures/offline';
+import { downloadAll, removeDownload, takeStock, type Stock } from '@/content/pictures/offline';
 import type { Catalog } from '@/lib/catalog';
 import { asContentError } from '@/lib/errors';
 
@@ -18,16 +12,19 @@ import { useCatalog } from './useCatalog';
 
 const REPORT_EVERY_MS = 200;
 
+const UNCOUNTED: Stock = { version: '', total: 0, kept: 0, bytes: 0, download: 'unasked' };
+
+type Job = 'downloading' | 'removing';
+
 interface Activity {
-  doing?: 'downloading' | 'removing';
-  /** Why the last one failed. */
-  cause?: string;
+  doing?: Job;
+  failure?: { doing: Job; cause: string };
 }
 
 /** "Download for offline". It lives above the screens, so that it goes on wherever the player does. */
 export function useOfflineDownloader(catalog: Catalog, pictures: KeptPictures) {
-  const [stock, setStock] = useState<Stock>();
-  const [{ doing, cause }, setActivity] = useState<Activity>({});
+  const [stock, setStock] = useState(UNCOUNTED);
+  const [{ doing, failure }, setActivity] = useState<Activity>({});
 
   useEffect(() => {
     if (!doing) return;
@@ -39,10 +36,10 @@ export function useOfflineDownloader(catalog: Catalog, pictures: KeptPictures) {
         ? downloadAll(catalog, pictures, job.signal, report)
         : removeDownload().finally(pictures.closeAll);
     work
-      .then(async () => setStock(await takeStock(catalog)))
+      .finally(async () => job.signal.aborted || setStock(await takeStock(catalog)))
       .then(
         () => end({}),
-        (error: unknown) => end({ cause: asContentError(error).message }),
+        (error: unknown) => end({ failure: { doing, cause: asContentError(error).message } }),
       );
     return () => job.abort();
   }, [doing, catalog, pictures]);
@@ -51,7 +48,7 @@ export function useOfflineDownloader(catalog: Catalog, pictures: KeptPictures) {
     stock,
     setStock,
     doing,
-    cause,
+    failure,
     download: () => setActivity({ doing: 'downloading' }),
     remove: () => setActivity({ doing: 'removing' }),
     cancel: () => setActivity({}),
@@ -62,16 +59,19 @@ export const OfflineContext = createContext<ReturnType<typeof useOfflineDownload
   undefined,
 );
 
-/** The download's state and controls. Files are counted only while someone is looking. */
+/** The download's state and controls. */
 export function useOffline() {
   const catalog = useCatalog();
   const downloader = use(OfflineContext);
   if (!downloader) throw new Error('useOffline needs a ContentGate above it.');
   const { setStock, ...offline } = downloader;
+  const { version, kept, total } = offline.stock;
 
-  const due = useIsFocused() && !offline.doing;
+  // Counting visits every file, so it is done only while someone looks and viewing can add more.
+  const whole = version === catalog.manifest.version && kept >= total;
+  const due = useIsFocused() && !offline.doing && !whole;
   useEffect(() => {
     if (due) takeStock(catalog).then(setStock, noop);
   }, [catalog, due, setStock]);
-  return { ...offline, stock: offline.stock ?? emptyStock(catalog) };
+  return offline;
 }

@@ -19,10 +19,12 @@ import { formatBytes } from '@/lib/formatBytes';
 import { describeStock } from './describeStock';
 import { ProgressLine } from './ProgressLine';
 
+const FAILURES = { downloading: 'The download stopped.', removing: 'Not all could be removed.' };
+
 export function OfflineCard() {
   const { colours } = useTheme();
   const { offlineBytes } = useCatalog().manifest;
-  const { stock, doing, cause, download, cancel, remove } = useOffline();
+  const { stock, doing, failure, download, cancel, remove } = useOffline();
   const confirm = useConfirm();
 
   const { title, detail, action } = describeStock(stock, offlineBytes);
@@ -79,11 +81,16 @@ export function OfflineCard() {
         <ProgressLine
           label={downloading ? 'Downloading' : 'Paused'}
           figure={offlineBytes ? `${used} of ${formatBytes(offlineBytes)}` : used}
-          done={stock.kept / stock.total}
+          done={offlineBytes ? stock.bytes / offlineBytes : stock.kept / stock.total}
         />
       )}
-      {cause && (
-        <Banner icon="alert-circle" tone="danger" message="That did not finish." detail={cause} />
+      {failure && (
+        <Banner
+          icon="alert-circle"
+          tone="danger"
+          message={FAILURES[failure.doing]}
+          detail={failure.cause}
+        />
       )}
     </Card>
   );

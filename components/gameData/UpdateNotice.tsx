@@ -19,7 +19,7 @@ export function UpdateNotice({ onDownload }: { onDownload: () => void }) {
     const stock = status.phase === 'updated' ? await takeStock(catalog).catch(noop) : undefined;
     if (outcome && stock?.download === 'begun') {
       const action = { label: 'Download', onPress: onDownload };
-      toast({ ...outcome, detail: 'Your offline copy now has gaps.', action });
+      toast({ ...outcome, detail: 'Your offline copy is incomplete.', action });
     } else {
       toast(outcome);
     }

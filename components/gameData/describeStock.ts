@@ -7,9 +7,10 @@ export function describeStock({ download, kept, total, bytes }: Stock, fullSize?
   const used = formatBytes(bytes);
   if (download === 'unasked') {
     const size = fullSize ? formatBytes(fullSize) : countOf(total, 'file');
+    const viewed = `What you have viewed is kept already${bytes > 0 ? ` (${used})` : ''}.`;
     return {
       title: 'Map and pictures',
-      detail: `${size} in all. What you have viewed is kept already${bytes > 0 ? ` (${used})` : ''}.`,
+      detail: fullSize || total ? `${size} in all. ${viewed}` : viewed,
       action: 'Download for offline',
     };
   }

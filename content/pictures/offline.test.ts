@@ -40,6 +40,7 @@ beforeEach(() => live.host.publish(pictured, smallMap));
 
 it('fetches every tile and picture once, and counts their bytes', async () => {
   expect(await takeStock(catalog)).toEqual({
+    version: '1.0',
     total: TOTAL,
     kept: 0,
     bytes: 0,
@@ -52,6 +53,7 @@ it('fetches every tile and picture once, and counts their bytes', async () => {
   expect(live.host.requested('tile')).toHaveLength(TILES);
   expect(live.host.requested('image').sort()).toEqual(KEYS.map((key) => `images/${key}`));
   const whole = {
+    version: '1.0',
     total: TOTAL,
     kept: TOTAL,
     bytes: Buffer.concat([...disk.files.values()]).length,

@@ -12,6 +12,7 @@ import { imageKeysOf, tileCount, tilesOf } from './wanted';
 
 /** How many of the content's tiles and pictures are on the device. */
 export interface Stock {
+  version: string;
   total: number;
   kept: number;
   bytes: number;
@@ -29,14 +30,6 @@ const WORKERS = 4;
 
 /** One bad file must not hold up the rest, but a run of them means that the host is out of reach. */
 const FAILURES_IN_A_ROW = 20;
-
-/** What a device holds before anything is viewed. */
-export const emptyStock = (catalog: Catalog): Stock => ({
-  total: tileCount(catalog.map) + imageKeysOf(catalog).length,
-  kept: 0,
-  bytes: 0,
-  download: 'unasked',
-});
 
 async function inspect(catalog: Catalog) {
   const tiles = tileFolder(catalog.manifest.tileVersion);
@@ -57,7 +50,8 @@ async function inspect(catalog: Catalog) {
     }
   }
   return {
-    total: emptyStock(catalog).total,
+    version: catalog.manifest.version,
+    total: tileCount(catalog.map) + images.length,
     kept: keptTiles.length + images.filter(isKept).length,
     bytes,
     missing: missing(),
@@ -65,10 +59,16 @@ async function inspect(catalog: Catalog) {
 }
 
 export async function takeStock(catalog: Catalog): Promise<Stock> {
-  const { total, kept, bytes } = await inspect(catalog);
+  const { version, total, kept, bytes } = await inspect(catalog);
   const note = await files.readNote(NOTE);
   const finished = kept >= total || note === finishedFor(catalog);
-  return { total, kept, bytes, download: finished ? 'finished' : note ? 'begun' : 'unasked' };
+  return {
+    version,
+    total,
+    kept,
+    bytes,
+    download: finished ? 'finished' : note ? 'begun' : 'unasked',
+  };
 }
 
 /** Fetches whatever is not yet kept, so that starting again resumes. Rejects if any file failed. */
