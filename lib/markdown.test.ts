@@ -33,13 +33,14 @@ test.each([
 
 test.each([
   ['The coal is **gone**.', 'The coal is gone.'],
-  ['# Day one\r\n\r\n> Over\r\n> and out', 'Day one Over and out'],
-  ['- [a lantern](/entry/storm-lantern)\n- rope', 'a lantern rope'],
-  ['| a | b |\n| - | - |\n| 1 | |', 'a b 1'],
+  ['# Day one\r\n\r\n> Over\r\n> and out', 'Day one · Over and out'],
+  ['- [a lantern](/entry/storm-lantern)\n- rope', 'a lantern · rope'],
+  ['| a | b |\n| - | - |\n| 1 | |', 'a · b · 1'],
   ['![The landing](landing.png)\n\nDusk', 'Dusk'],
   ['![Far away](https://example.org/a.png)', 'Far away'],
   ['<b>2 * 3</b> &amp; snake_case \\*', '<b>2 * 3</b> & snake_case *'],
-  ['one\\\ntwo `three`\n\n```\nfour\n```', 'one two three four'],
+  ['one\\\ntwo `three`\n\n```\nfour\n```', 'one two three · four'],
+  ['“Go.”\n\nSo we went.', '“Go.” So we went.'],
   ['', ''],
 ])('%j reads as %j', (markdown, text) => {
   expect(plainText(markdown)).toBe(text);

@@ -56,16 +56,22 @@ export const markdownParser = once(() => {
   return parser;
 });
 
-/** The words that a reader sees, on one line. */
+const CLOSED = /[.,:;!?…。！？]["'”’»)]?$/;
+
+/** The words that a reader sees, on one line. A dot parts headings, items and cells. */
 export function plainText(markdown: string): string {
-  return markdownParser()
+  const blocks = markdownParser()
     .parse(markdown, {})
     .map(({ children, content }) =>
-      children ? wordsOf(children.filter(({ type }) => type !== 'image')) : content,
+      (children ? wordsOf(children.filter(({ type }) => type !== 'image')) : content).trim(),
+    )
+    .filter(Boolean);
+  return blocks
+    .map((words, at) =>
+      at === blocks.length - 1 || CLOSED.test(words.slice(-2)) ? words : `${words} ·`,
     )
     .join(' ')
-    .replace(/\s{2,}|[^\S ]/g, ' ')
-    .trim();
+    .replace(/\s{2,}|[^\S ]/g, ' ');
 }
 
 /** The pictures that drawing this text asks for. */

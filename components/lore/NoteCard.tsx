@@ -22,7 +22,6 @@ export function NoteCard({ note, query }: { note: LoreNote; query: Query }) {
       style={styles.card}
     >
       <Tap
-        aria-label={note.title}
         onPress={() => open({ name: 'Note', params: { id: note.id } })}
         style={[styles.words, mark && styles.besideTick]}
       >

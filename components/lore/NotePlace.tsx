@@ -1,18 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, layout } from '@/components/ui';
-import { useCatalog } from '@/hooks/useCatalog';
-import { useOpen } from '@/hooks/useOpen';
 import type { LoreNote } from '@/lib/schema';
 
 import { useNoteMark } from './useNoteMark';
 
-/** Nothing, for a note that is nowhere on the map. */
-export function NotePlace({ note }: { note: LoreNote }) {
-  const open = useOpen();
-  const marker = useCatalog().marker(note.markerId);
+export function NotePlace({ note, onShow }: { note: LoreNote; onShow: () => void }) {
   const mark = useNoteMark(note);
-  if (!marker) return null;
   return (
     <View style={layout.wrap}>
       {mark && (
@@ -24,19 +18,10 @@ export function NotePlace({ note }: { note: LoreNote }) {
           icon={mark.found ? 'checkmark-circle' : 'ellipse-outline'}
           label="Found"
           onPress={mark.toggle}
-          style={styles.button}
+          style={layout.grow}
         />
       )}
-      <Button
-        icon="location"
-        label="Show on map"
-        onPress={() => open({ name: 'Map', params: { focus: [marker.id] } })}
-        style={styles.button}
-      />
+      <Button icon="location" label="Show on map" onPress={onShow} style={layout.grow} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-});

@@ -4,6 +4,7 @@ import { ProgressRing } from '@/components/lists/ProgressRing';
 import { Badge, knownGlyph, Track, useTheme, Well, type IconName } from '@/components/ui';
 import { corner, space } from '@/constants/metrics';
 import type { Tone } from '@/constants/theme';
+import { useCatalog } from '@/hooks/useCatalog';
 import { useQuestProgress } from '@/hooks/useQuests';
 import { hueFor } from '@/lib/palette';
 import type { QuestProgress, QuestState } from '@/lib/quests';
@@ -18,7 +19,9 @@ export const STATE_TONES: Record<QuestState, Tone> = {
 const MOST_NOTCHES = 12;
 
 export function QuestWell({ quest }: { quest: Quest }) {
-  return <Well glyph={knownGlyph(quest.icon, 'flag-variant')} colour={hueFor(quest.sort)} />;
+  // Not by `sort`, which often counts in tens and would give every quest one hue.
+  const place = useCatalog().quests().indexOf(quest);
+  return <Well glyph={knownGlyph(quest.icon, 'flag-variant')} colour={hueFor(place)} />;
 }
 
 export function QuestCount({ progress, icon }: { progress: QuestProgress; icon?: IconName }) {

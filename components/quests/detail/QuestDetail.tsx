@@ -27,6 +27,12 @@ export function QuestDetail({ quest }: { quest: Quest }) {
     reveal(mapCard.current);
   };
 
+  const point = (next?: Pointed) => {
+    setPointed(next);
+    const marker = catalog.marker(next?.markerId);
+    if (marker) map.current?.reveal(marker, UNDER_CALLOUT);
+  };
+
   return (
     <ScreenScroll ref={page} onScroll={onScroll} scrollEventThrottle={16}>
       {Boolean(quest.description) && <Text tone="muted">{quest.description.trim()}</Text>}
@@ -42,7 +48,7 @@ export function QuestDetail({ quest }: { quest: Quest }) {
         mapRef={map}
         questId={quest.id}
         pointed={pointed}
-        onPoint={setPointed}
+        onPoint={point}
         onShowStep={() => reveal(pointedRow.current)}
       />
       <Details text={quest.details} />

@@ -29,6 +29,13 @@ export function useStepPins(questId: string, steps: ReadonlyMap<string, StepAtMa
     const colour = readableOn(done ? colours.done : colours.accentFill[1], WHITE);
     return { colour, icon: 'check-bold', text: done ? undefined : String(number) };
   };
-  const extraPins = unmerged.map((marker): ExtraPin => ({ ...marker, ...lookOf(marker) }));
+  const extraPins = unmerged.map((marker): ExtraPin => {
+    const look = lookOf(marker);
+    return {
+      ...marker,
+      ...look,
+      name: `${marker.name}, ${look.text ? `step ${look.text}` : 'done'}`,
+    };
+  });
   return { markers, extraPins, pins: rest, lookOf };
 }
