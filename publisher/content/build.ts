@@ -16,7 +16,7 @@ import type { Targets } from './targets';
 import { readTiers } from './tiers';
 
 /** A row with its position in map pixels. */
-export interface Placed {
+interface Placed {
   row: SourceRow;
   at: Point;
 }

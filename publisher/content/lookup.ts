@@ -8,7 +8,7 @@ import { suggester } from '../suggest';
 import { listOf } from '../tables/lists';
 import type { SourceRow } from '../tables/row';
 
-export interface Named {
+interface Named {
   id: string;
   name: string;
 }
@@ -45,7 +45,6 @@ export function createLookup(noun: string, rows: Named[], isComplete: boolean) {
   }
 
   return {
-    find,
     has,
     resolve,
     required: (row: SourceRow, field: string) => resolve(row, field, row.required(field)),

@@ -1,4 +1,4 @@
-import { basename } from 'node:path';
+import { basename, join } from 'node:path';
 
 import range from 'lodash/range';
 import sharp from 'sharp';
@@ -7,6 +7,7 @@ import { TILE_SIZE, type MapExtent } from '@/lib/geometry';
 
 import { hashFile, sha256 } from '../files';
 import { reasonOf, Refusal } from '../problems';
+import { temporaryFolder } from '../temporary';
 import { crop, decode, halve, imageOf, stack, type Raster } from './raster';
 import {
   allAddresses,
@@ -30,6 +31,15 @@ const open = (path: string) => sharp(path, { limitInputPixels: false, autoOrient
 const unreadable = (path: string) => (error: unknown) => {
   throw new Refusal(`The map ${basename(path)} cannot be read as an image (${reasonOf(error)}).`);
 };
+
+/** An interlaced image would be held whole in memory for each band, so a large one is copied first. */
+async function readableInBands(path: string) {
+  const { isProgressive, width, height } = await open(path).metadata();
+  if (!isProgressive || width * height <= BAND_PIXELS) return path;
+  const copy = join(temporaryFolder(), 'map.v');
+  await open(path).toFile(copy);
+  return copy;
+}
 
 /** The tiles of a raster that starts `top` pixels down its level. */
 function cut(raster: Raster, z: number, side: number, top = 0): Tile[] {
@@ -60,11 +70,12 @@ async function* pyramid(path: string, extent: MapExtent, density: 1 | 2) {
   const [width, height] = [extent.width * density, extent.height * density];
   const densest = density === 2 ? extent.maxZoom : extent.maxZoom - 1;
   const bandHeight = Math.ceil(BAND_PIXELS / width / DENSE_TILE_SIZE) * DENSE_TILE_SIZE;
+  const file = await readableInBands(path).catch(unreadable(path));
   let halves: Raster[] = [];
 
   for (const top of range(0, height, bandHeight)) {
     const region = { left: 0, top, width, height: Math.min(bandHeight, height - top) };
-    const image = open(path).resize(width, height, { fit: 'fill' }).extract(region);
+    const image = open(file).resize(width, height, { fit: 'fill' }).extract(region);
     const band = await decode(image.toColourspace('srgb')).catch(unreadable(path));
     if (density === 1) yield cut(band, extent.maxZoom, TILE_SIZE, top);
     if (densest >= 0) yield cut(band, densest, DENSE_TILE_SIZE, top);

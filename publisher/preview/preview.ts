@@ -1,5 +1,4 @@
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 
 import compact from 'lodash/compact';
@@ -10,6 +9,7 @@ import { messageFor } from '../problems';
 import { publish } from '../publish';
 import { rootOf } from '../source/layout';
 import { SETTINGS_FILE } from '../source/settings';
+import { temporaryFolder } from '../temporary';
 import { showProgress } from '../terminal/progress';
 import { describeRelease } from '../terminal/summary';
 import { startServer } from './server';
@@ -22,14 +22,6 @@ interface PreviewOptions extends SourceOptions {
   source?: string;
   /** A site to start from. */
   published?: string;
-}
-
-function temporaryFolder() {
-  const folder = mkdtempSync(join(tmpdir(), 'wildmark-preview-'));
-  process.on('exit', () => rmSync(folder, { recursive: true, force: true, maxRetries: 3 }));
-  // Left to a signal, the process would end without its exit handlers.
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
-  return folder;
 }
 
 /** Runs until the process is stopped. Gives its address once there is something to see. */

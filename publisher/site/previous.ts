@@ -4,12 +4,14 @@ import { join } from 'node:path';
 
 import { manifestSchema, type Manifest } from '@/lib/schema';
 
+import { isFolder } from '../files';
 import { reasonOf, Refusal } from '../problems';
 import { unpackBundle } from './bundle';
 import { MANIFEST_FILE } from './manifest';
 
 /** Web apps have a manifest.json too, and one of those must never be replaced. */
 export async function previousManifest(out: string): Promise<Manifest | undefined> {
+  if (existsSync(out) && !isFolder(out)) throw new Refusal(`${out} is a file, not a folder.`);
   const path = join(out, MANIFEST_FILE);
   if (!existsSync(path)) return undefined;
   const text = await readFile(path, 'utf8');

@@ -3,7 +3,7 @@ import { isMap, isNode, parseDocument } from 'yaml';
 import type { Place, Report } from '../problems';
 import { lineAt } from './text';
 
-export interface YamlFields {
+interface YamlFields {
   fields: Record<string, unknown>;
   placeOf(path: PropertyKey[]): Place;
 }
