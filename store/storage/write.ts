@@ -6,7 +6,7 @@ import { readRows } from './read';
 import { EMPTY_ROW, printRow } from './row';
 import { type RowText, settle, writeTogether } from './transaction';
 
-export type Changes = ReadonlyMap<Address, BucketPatch>;
+type Changes = ReadonlyMap<Address, BucketPatch>;
 
 /**
  * Makes the function that saves changes. It applies them to the rows as they are stored and not as
