@@ -21,11 +21,7 @@ function Turn({ way, note }: { way: 'Previous' | 'Next'; note: LoreNote }) {
   const navigation = useNavigation<NavigationProp<ScreenParams, 'Note'>>();
   const onward = way === 'Next';
   return (
-    <Card
-      aria-label={`${way} note: ${note.title}`}
-      onPress={() => navigation.setParams({ id: note.id })}
-      style={[layout.fill, styles.turn]}
-    >
+    <Card onPress={() => navigation.setParams({ id: note.id })} style={[layout.fill, styles.turn]}>
       <View style={[styles.way, onward && styles.mirrored]}>
         <Icon name={onward ? 'arrow-forward' : 'arrow-back'} size="xs" tone="accent" />
         <Text variant="capitals" tone="accent">

@@ -47,7 +47,7 @@ export function useTicking(questId: string) {
     complete: () => {
       const ids = objectives.map(({ id }) => id);
       // A second tap must not replace the first one's Undo with one that undoes nothing.
-      return isCompleted() || tick(setObjectives(questId, ids, true));
+      if (!isCompleted()) tick(setObjectives(questId, ids, true));
     },
     reset: async () => {
       const agreed = await confirm({

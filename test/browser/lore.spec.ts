@@ -26,7 +26,7 @@ test('turning the page changes the address, and back returns to the same search'
   await app.open('/lore');
   await app.field('Search lore').pressSequentially('coal');
   await app.button(/The Smith’s Ledger/).tap();
-  await app.button('Next note: A Walking Song').tap();
+  await app.button(/Next.*A Walking Song/).tap();
   await expect(page).toHaveURL(/\/note\/song$/);
   await app.button('Back').tap();
   await expect(app.field('Search lore')).toHaveValue('coal');

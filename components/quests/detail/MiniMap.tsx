@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, Card, usePictureSource } from '@/components/ui';
+import { Button, Card, usePictureSource, useTheme } from '@/components/ui';
 import { BUTTON_HEIGHT, corner, space, stroke, TOUCH_TARGET } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useOpen } from '@/hooks/useOpen';
@@ -36,6 +36,7 @@ export function MiniMap({ ref, mapRef, questId, pointed, onPoint, onShowStep }: 
   const catalog = useCatalog();
   const pictures = usePictureSource();
   const open = useOpen();
+  const { colours } = useTheme();
   const height = Math.round(useWindowDimensions().height * HEIGHT_SHARE);
   const { objectives, doneIds, next } = useQuestProgress(questId);
   const steps = stepsByMarker(objectives, doneIds, pointed?.objectiveId);
@@ -79,7 +80,7 @@ export function MiniMap({ ref, mapRef, questId, pointed, onPoint, onShowStep }: 
           icon="expand"
           label="Open on full map"
           onPress={() => open({ name: 'Map', params: { quest: questId } })}
-          style={styles.button}
+          style={[styles.button, { backgroundColor: colours.card }]}
         />
       </Card>
     </View>
