@@ -39,7 +39,7 @@ test('every screen starts with no network, with the tiles and pictures that were
   };
   host.publish(pictured);
   await viewAll();
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.evaluate(async () => void (await navigator.serviceWorker.ready));
 
   await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
   await context.setOffline(true);
