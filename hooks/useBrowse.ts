@@ -11,11 +11,12 @@ import {
   type Order,
 } from '@/lib/database/browse';
 import type { ScreenParams } from '@/lib/routes';
-import { parseQuery, type Query } from '@/lib/search';
+import type { Query } from '@/lib/search';
 import { selectFavouriteIds } from '@/store/favourites';
 
 import { useCatalog } from './useCatalog';
 import { useAppSelector } from './useStore';
+import { useTypedQuery } from './useTypedQuery';
 
 /** After the tab has appeared, and before a thumb can reach the keyboard. */
 const INDEX_AFTER_MS = 300;
@@ -23,16 +24,16 @@ const INDEX_AFTER_MS = 300;
 /** What the player asks of the Database. A link with a query starts afresh from that. */
 export function useBrowse(link: ScreenParams['Database']) {
   const catalog = useCatalog();
-  const [text, setText] = useState(link?.query ?? '');
+  const { typed, setTyped, query } = useTypedQuery();
   const [filters, setFilters] = useState(NO_FILTERS);
   const [order, setOrder] = useState<Order>();
-  const startWith = (typed: string) => {
-    setText(typed);
+  const startWith = (text: string) => {
+    setTyped(text);
     setFilters(NO_FILTERS);
     setOrder(undefined);
   };
 
-  const [followed, setFollowed] = useState(link);
+  const [followed, setFollowed] = useState<typeof link>();
   if (link !== followed) {
     setFollowed(link);
     if (link?.query) startWith(link.query);
@@ -43,10 +44,9 @@ export function useBrowse(link: ScreenParams['Database']) {
     return () => clearTimeout(timer);
   }, [catalog]);
 
-  const query = parseQuery(text);
   const listing = query.state === 'ready' || isFiltering(filters);
   const clear = () => startWith('');
-  return { text, setText, query, filters, setFilters, order, setOrder, listing, clear };
+  return { typed, setTyped, query, filters, setFilters, order, setOrder, listing, clear };
 }
 
 const NOBODY: ReadonlySet<string> = new Set();

@@ -27,9 +27,8 @@ import { outOfSight } from '@/platform/outOfSight';
 export function DatabaseScreen({ route }: { route: RouteProp<ScreenParams, 'Database'> }) {
   const catalog = useCatalog();
   const open = useOpen();
-  const { text, setText, query, filters, setFilters, order, setOrder, listing, clear } = useBrowse(
-    route.params,
-  );
+  const { typed, setTyped, query, filters, setFilters, order, setOrder, listing, clear } =
+    useBrowse(route.params);
   useBackButton(useIsFocused() && listing, clear);
   useTabPressedAgain(clear);
 
@@ -48,8 +47,8 @@ export function DatabaseScreen({ route }: { route: RouteProp<ScreenParams, 'Data
       </ScreenHeader>
       <SearchField
         label="Search every category"
-        value={text}
-        onChange={setText}
+        value={typed}
+        onChange={setTyped}
         style={styles.search}
       />
       <FilterChips filters={filters} onChange={setFilters} />

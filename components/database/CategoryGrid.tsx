@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, EmptyState, ScreenList, Text, useTheme, Well } from '@/components/ui';
-import { readableOn, wash } from '@/constants/colour';
+import { readableOn } from '@/constants/colour';
 import { COLUMN_WIDTH, corner, space, stroke, wellSize } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
 import type { ColouredCategory } from '@/lib/catalog';
@@ -32,9 +32,9 @@ export function CategoryGrid({ onPick }: { onPick: OnPick }) {
 }
 
 function CategoryTile({ category, onPick }: { category: ColouredCategory; onPick: OnPick }) {
-  const { colours } = useTheme();
+  const { washOf } = useTheme();
   const count = useCatalog().entriesIn(category.id).length;
-  const tint = wash(category.colour, colours.card);
+  const tint = washOf(category.colour);
   return (
     <Card
       aria-label={`${category.name}, ${countOf(count, 'entry', 'entries')}`}

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, layout, RoundButton, Row, Tap, Text, useTheme } from '@/components/ui';
+import { Icon, layout, RoundButton, Row, Tap, Text, useIsNarrow, useTheme } from '@/components/ui';
 import { space, stroke, TOUCH_TARGET } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useOpen } from '@/hooks/useOpen';
 import { craftsFor, formatAmount } from '@/lib/crafting/amounts';
 import { nameOf } from '@/lib/crafting/recipes';
 import type { Step } from '@/lib/crafting/walk';
+import type { Recipe } from '@/lib/schema';
 
 import { describeCrafts } from './describeCrafts';
 import { EntryWell } from './EntryWell';
@@ -16,7 +17,20 @@ import { STOP_NOTES } from './StopNotice';
 /** The tree opens as many levels as fit in this many rows. */
 const ROWS_AT_FIRST = 24;
 /** Deeper rows give up their picture and most of their indent, to leave room for the name. */
-const ROOMY_LEVELS = 4;
+const ROOMY_LEVELS = { narrow: 4, wide: 7 };
+
+/** "2 batches of 3 · 1 spare · Furnace". */
+function describeBranch(recipe: Recipe, need: number) {
+  const crafts = craftsFor(need, recipe);
+  const spare = Number.isSafeInteger(need) ? crafts * recipe.outputQty - need : 0;
+  return [
+    describeCrafts(recipe, crafts),
+    spare > 0 && `${formatAmount(spare)} spare`,
+    recipe.station,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
 
 function levelsThatFit(root: Step) {
   let levels = 0;
@@ -65,7 +79,7 @@ function Branch({ step, need, depth, openLevels }: BranchProps) {
   const entry = catalog.entry(entryId);
   const name = nameOf(catalog, entryId);
   const crafts = recipe ? craftsFor(need, recipe) : 0;
-  const roomy = depth < ROOMY_LEVELS;
+  const roomy = depth < ROOMY_LEVELS[useIsNarrow() ? 'narrow' : 'wide'];
   return (
     <>
       <View style={styles.line}>
@@ -73,7 +87,7 @@ function Branch({ step, need, depth, openLevels }: BranchProps) {
           testID={`branch-${entryId}`}
           leading={roomy && <EntryWell entry={entry} size="sm" />}
           title={`${formatAmount(need)} × ${name}`}
-          detail={recipe ? describeCrafts(recipe, crafts, need) : stop && STOP_NOTES[stop]}
+          detail={recipe ? describeBranch(recipe, need) : stop && STOP_NOTES[stop]}
           lines={3}
           chevron={false}
           onPress={

@@ -10,6 +10,9 @@ import { FirstFew } from './FirstFew';
 import { ReceiptRow } from './ReceiptRow';
 import { SectionCard } from './SectionCard';
 
+/** A note that is only a number is a count. */
+const dropNote = (note?: string) => note?.replace(/^\d+$/, '×$&');
+
 /** The other entries that this one yields, comes from and goes into. */
 export function RelatedCards({ entry }: { entry: Entry }) {
   const catalog = useCatalog();
@@ -18,7 +21,7 @@ export function RelatedCards({ entry }: { entry: Entry }) {
       <ListCard
         title="Drops"
         items={entry.drops ?? []}
-        row={({ entryId, note }) => <ReceiptRow entryId={entryId} detail={note} />}
+        row={({ entryId, note }) => <ReceiptRow entryId={entryId} detail={dropNote(note)} />}
       />
       <ListCard
         title="Dropped by"
@@ -26,7 +29,7 @@ export function RelatedCards({ entry }: { entry: Entry }) {
         row={({ id, drops }) => (
           <ReceiptRow
             entryId={id}
-            detail={drops?.find(({ entryId }) => entryId === entry.id)?.note}
+            detail={dropNote(drops?.find(({ entryId }) => entryId === entry.id)?.note)}
           />
         )}
       />

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { describeCrafts } from '@/components/entry/describeCrafts';
-import { EntryWell } from '@/components/entry/EntryWell';
-import { Badge, Button, layout, Row, useToast } from '@/components/ui';
+import { Badge, Button, layout, useToast } from '@/components/ui';
 import { space } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -14,6 +13,7 @@ import { addOwned, selectOwned } from '@/store/plan';
 
 import { HaveChip } from './HaveChip';
 import { LineCard } from './LineCard';
+import { LineHead } from './LineHead';
 
 interface Props {
   craft: PlanCraft;
@@ -24,19 +24,17 @@ interface Props {
 
 export function CraftRow({ craft, turn, onPick }: Props) {
   const { entryId, entry, name, needed, owned, short, recipe, times } = craft;
+  const where = recipe.station ? `\nat ${recipe.station}` : '';
   return (
     <LineCard testID={`step-${entryId}`}>
-      <View style={layout.row}>
-        <Row
-          leading={<EntryWell entry={entry} />}
-          title={`${turn}. ${name}`}
-          detail={times > 0 ? describeCrafts(recipe, times, short) : 'You have enough'}
-          chevron={false}
-          onPress={() => onPick(entryId)}
-          style={layout.fill}
-        />
+      <LineHead
+        entry={entry}
+        title={`${turn}. ${name}`}
+        detail={times > 0 ? describeCrafts(recipe, times) + where : 'You have enough'}
+        onPress={() => onPick(entryId)}
+      >
         <HaveChip entryId={entryId} name={name} needed={needed} owned={owned} short={short} />
-      </View>
+      </LineHead>
       {times > 0 && <Ingredients craft={craft} />}
     </LineCard>
   );

@@ -1,3 +1,5 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
 import { Button, Card, EmptyState, Row, ScreenScroll, Well } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 
@@ -9,6 +11,12 @@ const STEPS = [
 
 export function EmptyPlan() {
   const open = useOpen();
+  const navigation = useNavigation();
+  const browse = () => {
+    const underneath = navigation.getState()?.routes[0]?.name === 'Database';
+    if (underneath) navigation.dispatch(StackActions.popToTop());
+    else open({ name: 'Database' });
+  };
   return (
     <ScreenScroll>
       <EmptyState
@@ -16,11 +24,7 @@ export function EmptyPlan() {
         title="What will you make next?"
         detail="One list of all that you are missing, from a single axe to a whole armour set."
       >
-        <Button
-          icon="search"
-          label="Browse the database"
-          onPress={() => open({ name: 'Database' })}
-        />
+        <Button icon="search" label="Browse the database" onPress={browse} />
       </EmptyState>
       <Card>
         {STEPS.map(([glyph, title, detail]) => (

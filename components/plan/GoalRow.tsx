@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { EntryWell } from '@/components/entry/EntryWell';
-import { layout, NumberField, RoundButton, Row, Text, useToast } from '@/components/ui';
+import { NumberField, RoundButton, Text, useToast } from '@/components/ui';
 import { space } from '@/constants/metrics';
 import { useAppDispatch } from '@/hooks/useStore';
 import { MOST_TYPED } from '@/lib/crafting/amounts';
@@ -11,6 +10,7 @@ import { setPlanQuantity } from '@/store/plan';
 
 import { useFieldLook } from './HaveChip';
 import { LineCard } from './LineCard';
+import { LineHead } from './LineHead';
 
 interface Props extends PlanLine {
   onPick: (entryId: string) => void;
@@ -23,15 +23,12 @@ export function GoalRow({ entryId, entry, name, needed, owned, onPick }: Props) 
   const setQuantity = (quantity: number) => dispatch(setPlanQuantity(entryId, quantity));
   return (
     <LineCard testID={`goal-${entryId}`}>
-      <View style={layout.row}>
-        <Row
-          leading={<EntryWell entry={entry} />}
-          title={name}
-          detail={owned > 0 && `You have ${formatCount(owned)}`}
-          chevron={false}
-          onPress={() => onPick(entryId)}
-          style={layout.fill}
-        />
+      <LineHead
+        entry={entry}
+        title={name}
+        detail={owned > 0 && `You have ${formatCount(owned)}`}
+        onPress={() => onPick(entryId)}
+      >
         <Text aria-hidden variant="strong" tone="muted">
           ×
         </Text>
@@ -52,7 +49,7 @@ export function GoalRow({ entryId, entry, name, needed, owned, onPick }: Props) 
           onPress={() => toast({ message: `Removed ${name}`, undo: setQuantity(0) })}
           style={styles.remove}
         />
-      </View>
+      </LineHead>
     </LineCard>
   );
 }

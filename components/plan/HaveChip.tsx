@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { NumberField, Text, useTheme } from '@/components/ui';
-import { wash } from '@/constants/colour';
 import { corner, space, stroke, TOUCH_TARGET, wellSize } from '@/constants/metrics';
 import { useAppDispatch } from '@/hooks/useStore';
 import { formatAmount, MOST_TYPED } from '@/lib/crafting/amounts';
@@ -16,10 +15,10 @@ export function useFieldLook() {
 
 /** "3 / 9": how many the player has, which they can type, and how many the plan takes. */
 export function HaveChip({ entryId, name, owned, needed, short }: Omit<PlanLine, 'entry'>) {
-  const { colours } = useTheme();
+  const { colours, washOf } = useTheme();
   const dispatch = useAppDispatch();
   const look = useFieldLook();
-  const ground = short === 0 ? wash(colours.done, colours.card) : colours.raised;
+  const ground = short === 0 ? washOf(colours.done) : colours.raised;
   return (
     <View style={[styles.chip, { backgroundColor: ground }]}>
       <NumberField

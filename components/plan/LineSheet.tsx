@@ -47,7 +47,7 @@ export function LineSheet({ plan, entryId, open, onClose }: Props) {
           kind="tinted"
           label="Show on map"
           onPress={() => leaveFor({ name: 'Map', params: { gather: [entryId], label: name } })}
-          style={styles.grow}
+          style={layout.grow}
         />
       )}
       <Button
@@ -55,7 +55,7 @@ export function LineSheet({ plan, entryId, open, onClose }: Props) {
         kind="tinted"
         label="Open entry"
         onPress={() => leaveFor({ name: 'Entry', params: { id: entryId } })}
-        style={styles.grow}
+        style={layout.grow}
       />
     </View>
   );
@@ -71,7 +71,7 @@ export function LineSheet({ plan, entryId, open, onClose }: Props) {
     >
       <WaysToGet entryId={entryId} loopsThrough={plan.futile.get(entryId)}>
         <View style={[layout.wrap, styles.stock]}>
-          <Text variant="strong" style={styles.grow}>
+          <Text variant="strong" style={layout.grow}>
             You have
           </Text>
           <Stepper label="You have" value={owned} min={0} max={MOST_TYPED} onChange={own} />
@@ -89,6 +89,5 @@ export function LineSheet({ plan, entryId, open, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
   stock: { paddingVertical: space.xs },
 });

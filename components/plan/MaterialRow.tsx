@@ -1,7 +1,4 @@
-import { View } from 'react-native';
-
-import { EntryWell } from '@/components/entry/EntryWell';
-import { layout, Row, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { useCatalog } from '@/hooks/useCatalog';
 import { formatAmount } from '@/lib/crafting/amounts';
 import type { PlanLine } from '@/lib/crafting/plan';
@@ -9,6 +6,7 @@ import { hasSource } from '@/lib/database/relations';
 
 import { HaveChip } from './HaveChip';
 import { LineCard } from './LineCard';
+import { LineHead } from './LineHead';
 
 interface Props extends PlanLine {
   onPick: (entryId: string) => void;
@@ -17,25 +15,19 @@ interface Props extends PlanLine {
 export function MaterialRow({ entryId, entry, name, needed, owned, short, onPick }: Props) {
   const catalog = useCatalog();
   const unmapped = short > 0 && !hasSource(catalog)(entryId);
+  const detail = (
+    <Text variant="caption" tone={short > 0 ? 'muted' : 'done'}>
+      <Text testID="amount" variant="figure" tone={short > 0 ? 'accent' : 'done'}>
+        {formatAmount(short)}
+      </Text>
+      {unmapped ? ' missing · not on the map' : ' missing'}
+    </Text>
+  );
   return (
     <LineCard testID={`plan-${entryId}`}>
-      <View style={layout.row}>
-        <Row
-          leading={<EntryWell entry={entry} />}
-          title={name}
-          chevron={false}
-          onPress={() => onPick(entryId)}
-          style={layout.fill}
-        >
-          <Text variant="caption" tone={short > 0 ? 'muted' : 'done'}>
-            <Text testID="amount" variant="figure" tone={short > 0 ? 'accent' : 'done'}>
-              {formatAmount(short)}
-            </Text>
-            {unmapped ? ' missing · not on the map' : ' missing'}
-          </Text>
-        </Row>
+      <LineHead entry={entry} title={name} detail={detail} onPress={() => onPick(entryId)}>
         <HaveChip entryId={entryId} name={name} needed={needed} owned={owned} short={short} />
-      </View>
+      </LineHead>
     </LineCard>
   );
 }

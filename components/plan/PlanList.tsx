@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { ReceiptRow } from '@/components/entry/ReceiptRow';
-import { Button, ScreenList, SectionTitle, Text, useToast } from '@/components/ui';
+import { Button, ScreenList, SectionTitle, Text, useLastDefined, useToast } from '@/components/ui';
 import { space } from '@/constants/metrics';
 import { useAppDispatch } from '@/hooks/useStore';
 import { formatAmount } from '@/lib/crafting/amounts';
@@ -19,11 +19,10 @@ import { PlanSummary } from './PlanSummary';
 
 export function PlanList({ plan }: { plan: Plan }) {
   const [pickedId, setPickedId] = useState<string>();
-  const [sheetOpen, setSheetOpen] = useState(false);
+  const shownId = useLastDefined(pickedId);
   const pick = (entryId: string) => {
     Keyboard.dismiss();
     setPickedId(entryId);
-    setSheetOpen(true);
   };
   return (
     <>
@@ -35,12 +34,12 @@ export function PlanList({ plan }: { plan: Plan }) {
         ListHeaderComponent={<PlanSummary plan={plan} />}
         ListFooterComponent={<ClearPlan />}
       />
-      {pickedId !== undefined && (
+      {shownId !== undefined && (
         <LineSheet
           plan={plan}
-          entryId={pickedId}
-          open={sheetOpen}
-          onClose={() => setSheetOpen(false)}
+          entryId={shownId}
+          open={pickedId !== undefined}
+          onClose={() => setPickedId(undefined)}
         />
       )}
     </>

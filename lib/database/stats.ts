@@ -4,7 +4,7 @@ import { formatCount } from '../format';
 import type { Entry } from '../schema';
 
 const LEADING_NUMBER = /^\s*[~≈×x+]?\s*([-−]?)(\d*[.,]?\d+)\s*([a-z]*)/i;
-const THOUSANDS_MARK = /[, \u00a0\u202f](?=\d{3}(?!\d))/g;
+const THOUSANDS_MARK = /(?<!\b0)[, \u00a0\u202f](?=\d{3}(?!\d))/g;
 
 function secondsIn(unit: string) {
   if (/^min(ute)?s?$/i.test(unit)) return 60;
