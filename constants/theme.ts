@@ -75,7 +75,8 @@ export function buildTheme(scheme: Scheme, accentName: AccentName) {
   const accent = accents[accentName][scheme];
   const depth = scheme === 'light' ? 1 : 3;
   // A coat of the light theme's deep accent would look grey, so both themes use the bright one.
-  const accentWash = wash(accents[accentName].dark.fill[1], ground.card);
+  const glow = accents[accentName].dark.fill[1];
+  const accentWash = wash(glow, ground.card);
   return {
     scheme,
     /** The faint ground on a card for text or an icon of this colour. */
@@ -85,6 +86,8 @@ export function buildTheme(scheme: Scheme, accentName: AccentName) {
       accent: accent.text,
       accentFill: accent.fill,
       accentWash,
+      /** The disc in every screen's corner. */
+      sun: withAlpha(glow, 0.1),
       /** Pills that float over the map or a list. */
       glass: withAlpha(ground.card, 0.97),
       scrim: withAlpha(grounds.dark.shade, scheme === 'light' ? 0.35 : 0.55),
