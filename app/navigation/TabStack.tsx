@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { ScreenParams, TabName } from '@/lib/routes';
+import { STACKED } from '@/platform/outOfSight';
 
 import { DatabaseScreen } from '../screens/DatabaseScreen';
 import { EntryScreen } from '../screens/EntryScreen';
@@ -13,6 +14,7 @@ import { PlanScreen } from '../screens/PlanScreen';
 import { QuestScreen } from '../screens/QuestScreen';
 import { QuestsScreen } from '../screens/QuestsScreen';
 import { SavedScreen } from '../screens/SavedScreen';
+import { Scene } from './Scene';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 
@@ -34,7 +36,10 @@ const DETAIL_SCREENS = [
 /** One tab's stack. Every tab has every detail screen, so that back always retraces the way. */
 export function TabStack({ tab }: { tab: TabName }) {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      screenOptions={{ headerShown: false, presentation: STACKED }}
+    >
       {FIRST_SCREENS[tab]}
       {DETAIL_SCREENS.map(([name, Detail]) => (
         <Stack.Screen key={name} name={name}>

@@ -1,13 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { TabBar } from '@/components/tabBar/TabBar';
-import { layout } from '@/components/ui';
 import { tabRoute, TABS, type TabRouteName } from '@/lib/routes';
-import { outOfSight } from '@/platform/outOfSight';
 
+import { Scene } from './Scene';
 import { TabStack } from './TabStack';
 
 const Tab = createBottomTabNavigator<Record<TabRouteName, undefined>>();
@@ -28,8 +25,4 @@ export function Tabs() {
       ))}
     </Tab.Navigator>
   );
-}
-
-function Scene({ children }: { children: ReactNode }) {
-  return <View style={[layout.fill, !useIsFocused() && outOfSight]}>{children}</View>;
 }

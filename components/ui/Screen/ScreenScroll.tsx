@@ -12,6 +12,9 @@ const KEYBOARD_MANNERS = {
   keyboardDismissMode: 'interactive',
 } as const;
 
+// By default a list opens two rows at a time, and lays the screen out after each pair.
+const FIRST_DRAW = { initialDrawBatchSize: 10 };
+
 function useMargins() {
   const paddingBottom = useTabBarCover() + space.lg;
   return { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom };
@@ -38,6 +41,7 @@ export function ScreenList<Item>(props: FlashListProps<Item> & { ref?: Ref<Flash
       {...KEYBOARD_MANNERS}
       // Otherwise new search results open scrolled to wherever the old first row went.
       maintainVisibleContentPosition={{ disabled: true }}
+      overrideProps={FIRST_DRAW}
       contentContainerStyle={useMargins()}
       {...props}
     />
