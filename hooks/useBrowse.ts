@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import {
-  entryIndex,
   filterEntries,
   isFiltering,
   NO_FILTERS,
@@ -18,12 +17,8 @@ import { useCatalog } from './useCatalog';
 import { useAppSelector } from './useStore';
 import { useTypedQuery } from './useTypedQuery';
 
-/** After the tab has appeared, and before a thumb can reach the keyboard. */
-const INDEX_AFTER_MS = 300;
-
 /** What the player asks of the Database. A link with a query starts afresh from that. */
 export function useBrowse(link: ScreenParams['Database']) {
-  const catalog = useCatalog();
   const { typed, setTyped, query } = useTypedQuery();
   const [filters, setFilters] = useState(NO_FILTERS);
   const [order, setOrder] = useState<Order>();
@@ -38,11 +33,6 @@ export function useBrowse(link: ScreenParams['Database']) {
     setFollowed(link);
     if (link?.query) startWith(link.query);
   }
-
-  useEffect(() => {
-    const timer = setTimeout(() => entryIndex(catalog), INDEX_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [catalog]);
 
   const listing = query.state === 'ready' || isFiltering(filters);
   const clear = () => startWith('');

@@ -22,6 +22,9 @@ interface Props {
   onClearFilters: () => void;
 }
 
+/** In points. Every keystroke redraws all the mounted rows, so few are kept beyond the view. */
+const DRAWN_AHEAD = 150;
+
 export function Results({ query, filters, order, onOrder, onClearFilters }: Props) {
   const { results, matchCount } = useResults(query, filters, order);
   const list = useRef<FlashListRef<Entry>>(null);
@@ -47,6 +50,7 @@ export function Results({ query, filters, order, onOrder, onClearFilters }: Prop
       <ScreenList
         ref={list}
         data={results}
+        drawDistance={DRAWN_AHEAD}
         renderItem={({ item }) => <ResultRow entry={item} query={query} stat={order?.stat} />}
         ListEmptyComponent={
           <NoResults

@@ -26,7 +26,7 @@ export const leastTaken = (recipes: readonly Recipe[], entryId: string) =>
     ),
   );
 
-const productsByStation = perCatalog((catalog) =>
+export const productsByStation = perCatalog((catalog) =>
   groupByEach(
     catalog.entries.filter(({ craftable }) => craftable),
     ({ id }) => catalog.recipesFor(id).map(({ station }) => station || undefined),
