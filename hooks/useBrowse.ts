@@ -22,9 +22,9 @@ export function useBrowse(link: ScreenParams['Database']) {
   const { typed, setTyped, query } = useTypedQuery();
   const [filters, setFilters] = useState(NO_FILTERS);
   const [order, setOrder] = useState<Order>();
-  const startWith = (text: string) => {
+  const startWith = (text: string, categoryIds: string[] = []) => {
     setTyped(text);
-    setFilters(NO_FILTERS);
+    setFilters({ ...NO_FILTERS, categoryIds });
     setOrder(undefined);
   };
 
@@ -36,7 +36,19 @@ export function useBrowse(link: ScreenParams['Database']) {
 
   const listing = query.state === 'ready' || isFiltering(filters);
   const clear = () => startWith('');
-  return { typed, setTyped, query, filters, setFilters, order, setOrder, listing, clear };
+  const showCategory = (id: string) => startWith('', [id]);
+  return {
+    typed,
+    setTyped,
+    query,
+    filters,
+    setFilters,
+    order,
+    setOrder,
+    listing,
+    clear,
+    showCategory,
+  };
 }
 
 const NOBODY: ReadonlySet<string> = new Set();

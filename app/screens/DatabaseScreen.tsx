@@ -28,8 +28,18 @@ import { outOfSight } from '@/platform/outOfSight';
 export function DatabaseScreen({ route }: { route: RouteProp<ScreenParams, 'Database'> }) {
   const catalog = useCatalog();
   const open = useOpen();
-  const { typed, setTyped, query, filters, setFilters, order, setOrder, listing, clear } =
-    useBrowse(route.params);
+  const {
+    typed,
+    setTyped,
+    query,
+    filters,
+    setFilters,
+    order,
+    setOrder,
+    listing,
+    clear,
+    showCategory,
+  } = useBrowse(route.params);
   useBackButton(useIsFocused() && listing, clear);
   useTabPressedAgain(clear);
   useIndexing(catalog);
@@ -60,7 +70,7 @@ export function DatabaseScreen({ route }: { route: RouteProp<ScreenParams, 'Data
           aria-hidden={listing}
           style={[StyleSheet.absoluteFill, listing && [styles.behind, outOfSight]]}
         >
-          <CategoryGrid onPick={(id) => setFilters({ ...NO_FILTERS, categoryIds: [id] })} />
+          <CategoryGrid onPick={showCategory} />
         </View>
         {listing && (
           <Results

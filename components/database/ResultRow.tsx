@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { EntryRow } from '@/components/entry/EntryRow';
 import { Icon, Text, useSurface } from '@/components/ui';
-import { corner, space } from '@/constants/metrics';
+import { corner, space, wellSize } from '@/constants/metrics';
 import { useAppSelector } from '@/hooks/useStore';
 import { statText } from '@/lib/database/stats';
 import type { Entry } from '@/lib/schema';
@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     borderRadius: corner.lg,
   },
-  stat: { maxWidth: '30%' },
+  stat: { maxWidth: wellSize.xl + space.lg },
 });

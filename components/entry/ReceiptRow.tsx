@@ -46,6 +46,6 @@ export function ReceiptRow({ entryId, amount, detail, testID }: Props) {
 }
 
 const styles = StyleSheet.create({
-  amount: { maxWidth: '45%', textAlign: 'right' },
+  amount: { textAlign: 'right' },
   inLine: { marginRight: iconSize.sm + space.md },
 });

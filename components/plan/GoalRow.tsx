@@ -29,7 +29,7 @@ export function GoalRow({ entryId, entry, name, needed, owned, onPick }: Props) 
         detail={owned > 0 && `You have ${formatCount(owned)}`}
         onPress={() => onPick(entryId)}
       >
-        <Text aria-hidden variant="strong" tone="muted">
+        <Text aria-hidden variant="strong" tone="muted" style={styles.times}>
           ×
         </Text>
         <NumberField
@@ -55,5 +55,6 @@ export function GoalRow({ entryId, entry, name, needed, owned, onPick }: Props) 
 }
 
 const styles = StyleSheet.create({
-  remove: { marginLeft: -space.sm },
+  times: { marginHorizontal: -space.xs },
+  remove: { marginHorizontal: -space.sm },
 });

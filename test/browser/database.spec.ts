@@ -76,6 +76,10 @@ test('sorts a linked search by tier, either way, and by a stat that it then show
   await app.radio('Damage').tap();
   await expectListed(app, 'sword', 'shield', 'iron-bar', 'iron-ore');
   await expect(app.testId('entry-sword')).toContainText('12-18');
+
+  await app.button('Clear text').tap();
+  await app.button(/^Creatures/).tap();
+  await expect(app.button('Sort: Name')).toBeVisible();
 });
 
 test('the back button and the tab both lead from results to the grid', async ({ app, page }) => {
