@@ -8,7 +8,7 @@ import { NetworkOnly } from 'workbox-strategies';
 declare const APP_FILES: PrecacheEntry[];
 declare function skipWaiting(): Promise<void>;
 
-const PATIENCE_SECONDS = 1.5;
+const NETWORK_TIMEOUT_SECONDS = 1.5;
 
 const refuseErrors = {
   async fetchDidSucceed({ response }: { response: Response }) {
@@ -19,7 +19,7 @@ const refuseErrors = {
 
 // The page comes from the host whenever that answers, so a new release shows on the next load.
 const page = new NetworkOnly({
-  networkTimeoutSeconds: PATIENCE_SECONDS,
+  networkTimeoutSeconds: NETWORK_TIMEOUT_SECONDS,
   plugins: [refuseErrors, new PrecacheFallbackPlugin({ fallbackURL: '/index.html' })],
 });
 

@@ -14,7 +14,7 @@ import { PlanScreen } from '../screens/PlanScreen';
 import { QuestScreen } from '../screens/QuestScreen';
 import { QuestsScreen } from '../screens/QuestsScreen';
 import { SavedScreen } from '../screens/SavedScreen';
-import { Scene } from './Scene';
+import { HiddenWhenCovered } from './HiddenWhenCovered';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 
@@ -37,7 +37,7 @@ const DETAIL_SCREENS = [
 export function TabStack({ tab }: { tab: TabName }) {
   return (
     <Stack.Navigator
-      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      screenLayout={({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>}
       screenOptions={{ headerShown: false, presentation: STACKED }}
     >
       {FIRST_SCREENS[tab]}

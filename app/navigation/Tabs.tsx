@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { TabBar } from '@/components/tabBar/TabBar';
 import { tabRoute, TABS, type TabRouteName } from '@/lib/routes';
 
-import { Scene } from './Scene';
+import { HiddenWhenCovered } from './HiddenWhenCovered';
 import { TabStack } from './TabStack';
 
 const Tab = createBottomTabNavigator<Record<TabRouteName, undefined>>();
@@ -15,7 +15,7 @@ export function Tabs() {
       // A browser's history holds every visit, and the two must agree.
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      screenLayout={({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>}
       screenOptions={{ headerShown: false }}
     >
       {TABS.map((tab) => (

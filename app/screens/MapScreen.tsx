@@ -9,7 +9,7 @@ import { GatherTray } from '@/components/map/gather/GatherTray';
 import { MapSheets } from '@/components/map/MapSheets';
 import { PlayerMap } from '@/components/map/PlayerMap';
 import { useMapRoute } from '@/components/map/useMapRoute';
-import { useMapStage } from '@/components/map/useMapStage';
+import { useOverlays } from '@/components/map/useOverlays';
 import { useMapTouches } from '@/components/map/useMapTouches';
 import { useRequestedView } from '@/components/map/useRequestedView';
 import { layout } from '@/components/ui';
@@ -22,10 +22,10 @@ export function MapScreen() {
     focusBar: Boolean(focus),
     tray: Boolean(request.plan ?? request.steps),
   });
-  const { map, overlay, marker, ownPin, insets, actions: stage } = useMapStage(request, controls);
+  const { map, overlay, marker, ownPin, insets, overlays } = useOverlays(request, controls);
   const view = useRequestedView(map, request, focus?.ownPins ?? focus?.markers ?? [], controls);
   const moving = overlay?.kind === 'ownPin' && overlay.mode === 'move' ? overlay : undefined;
-  const touches = useMapTouches(stage, moving);
+  const touches = useMapTouches(overlays, moving);
 
   return (
     <View style={layout.fill}>
@@ -39,26 +39,26 @@ export function MapScreen() {
           selectedId={(marker ?? ownPin)?.id}
           bare={Boolean(moving)}
           onSettle={(camera) => {
-            stage.land();
+            overlays.land();
             view.rest(camera);
           }}
           {...touches}
         />
       )}
       <SideButtons map={map} bottom={controls.bottom} onDropPin={touches.onLongPress} />
-      {request.plan && <GatherTray onGo={stage.flyToNearest} />}
-      {request.steps && <StepsTray onGo={stage.flyToNearest} />}
+      {request.plan && <GatherTray onGo={overlays.flyToNearest} />}
+      {request.steps && <StepsTray onGo={overlays.flyToNearest} />}
       <TopControls
         searching={overlay?.kind === 'search'}
         moving={moving}
         showingSteps={Boolean(request.steps)}
-        stage={stage}
+        overlays={overlays}
         onAsk={ask}
         onBack={goBack}
       >
         {focus && <FocusBar focus={focus} request={request} onClear={() => ask({})} />}
       </TopControls>
-      <MapSheets overlay={overlay} marker={marker} ownPin={ownPin} stage={stage} />
+      <MapSheets overlay={overlay} marker={marker} ownPin={ownPin} overlays={overlays} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { PlanCard } from '@/components/plan/PlanCard';
 import { About } from '@/components/saved/about/About';
-import { Appearance } from '@/components/saved/about/Appearance';
+import { Appearance } from '@/components/saved/Appearance';
 import { BackupRows } from '@/components/saved/backup/BackupRows';
 import { Favourites } from '@/components/saved/Favourites';
 import { FoundCounts } from '@/components/saved/found/FoundCounts';

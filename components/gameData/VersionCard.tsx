@@ -2,11 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { Banner, Button, Card, Row, Well } from '@/components/ui';
 import { space } from '@/constants/metrics';
-import { describeProgress } from '@/content/progress';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useUpdates } from '@/hooks/useUpdates';
 import { formatDate } from '@/lib/format';
 
+import { describeProgress } from './describeProgress';
 import { isNews, outcomeOf } from './outcome';
 import { ProgressLine } from './ProgressLine';
 

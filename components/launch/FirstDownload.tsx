@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { describeProgress } from '@/components/gameData/describeProgress';
 import { ProgressLine } from '@/components/gameData/ProgressLine';
 import { Banner, Button } from '@/components/ui';
-import { describeProgress } from '@/content/progress';
 import { useUpdates } from '@/hooks/useUpdates';
 
 import { LaunchFrame } from './LaunchFrame';

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text, useFootGap, useTheme } from '@/components/ui';
 import { NARROW_WIDTH, space } from '@/constants/metrics';
 
-import { Scene } from './Scene';
+import { LaunchPicture } from './LaunchPicture';
 
 /** The picture and the app's name, above whatever the launch has to say. */
 export function LaunchFrame({ children }: { children: ReactNode }) {
@@ -16,7 +16,7 @@ export function LaunchFrame({ children }: { children: ReactNode }) {
       style={{ backgroundColor: colours.backdrop[0] }}
       contentContainerStyle={styles.page}
     >
-      <Scene />
+      <LaunchPicture />
       <View role="main" style={[styles.words, { paddingBottom }]}>
         <View>
           <Text variant="capitals" tone="accent" centred>

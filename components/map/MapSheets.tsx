@@ -7,31 +7,31 @@ import { StackSheet } from './marker/StackSheet';
 import type { Overlay } from './overlay';
 import { OwnPinSheet } from './ownPins/OwnPinSheet';
 import { SettingsSheet } from './settings/SettingsSheet';
-import type { StageActions } from './useMapStage';
+import type { OverlayActions } from './useOverlays';
 
 interface Props {
   overlay: Overlay | undefined;
   marker: Marker | undefined;
   ownPin: OwnPin | undefined;
-  stage: StageActions;
+  overlays: OverlayActions;
 }
 
-export function MapSheets({ overlay, marker, ownPin, stage }: Props) {
+export function MapSheets({ overlay, marker, ownPin, overlays }: Props) {
   return (
     <>
       <MarkerSheet
         marker={marker}
         arrival={overlay?.kind === 'marker' ? overlay : undefined}
-        stage={stage}
+        overlays={overlays}
       />
-      <StackSheet ids={overlay?.kind === 'stack' ? overlay.ids : undefined} stage={stage} />
+      <StackSheet ids={overlay?.kind === 'stack' ? overlay.ids : undefined} overlays={overlays} />
       <OwnPinSheet
         pin={ownPin}
         mode={overlay?.kind === 'ownPin' ? overlay.mode : undefined}
-        stage={stage}
+        overlays={overlays}
       />
-      <CategorySheet open={overlay?.kind === 'categories'} onClose={stage.close} />
-      <SettingsSheet open={overlay?.kind === 'settings'} onClose={stage.close} />
+      <CategorySheet open={overlay?.kind === 'categories'} onClose={overlays.close} />
+      <SettingsSheet open={overlay?.kind === 'settings'} onClose={overlays.close} />
     </>
   );
 }

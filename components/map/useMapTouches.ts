@@ -10,10 +10,10 @@ import { addPin, updatePin } from '@/store/pins';
 import { changeSettings, selectSettings } from '@/store/settings';
 
 import type { OwnPinOverlay } from './overlay';
-import type { StageActions } from './useMapStage';
+import type { OverlayActions } from './useOverlays';
 
 /** What each kind of touch on the map does. While a pin is being moved, any touch places it. */
-export function useMapTouches(stage: StageActions, moving: OwnPinOverlay | undefined) {
+export function useMapTouches(overlays: OverlayActions, moving: OwnPinOverlay | undefined) {
   const catalog = useCatalog();
   const { dispatch, getState } = useAppStore();
   const toast = useToast();
@@ -23,24 +23,24 @@ export function useMapTouches(stage: StageActions, moving: OwnPinOverlay | undef
     // Otherwise the new pin would vanish with its sheet.
     const hiddenCategoryIds = without(selectSettings(getState()).hiddenCategoryIds, OWN_PINS.id);
     dispatch(changeSettings({ hiddenCategoryIds }));
-    stage.show({ kind: 'ownPin', id: dispatch(addPin(blankPin(point))), mode: 'edit' });
+    overlays.show({ kind: 'ownPin', id: dispatch(addPin(blankPin(point))), mode: 'edit' });
   };
   const place =
     moving &&
     ((point: Point) => {
       feelTick();
       const undo = dispatch(updatePin(moving.id, clampToMap(point, catalog.map)));
-      stage.close();
+      overlays.close();
       toast({ message: 'Pin moved', undo });
     });
 
   return {
     onPinPress: (id: string) =>
-      stage.show(
+      overlays.show(
         catalog.marker(id) ? { kind: 'marker', id } : { kind: 'ownPin', id, mode: 'view' },
       ),
-    onStackPress: (ids: string[]) => stage.show({ kind: 'stack', ids }),
-    onMapPress: place ?? stage.close,
+    onStackPress: (ids: string[]) => overlays.show({ kind: 'stack', ids }),
+    onMapPress: place ?? overlays.close,
     onLongPress: place ?? drop,
   };
 }

@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 
+import { CLOSE_UP_ZOOM } from '@/constants/map';
 import { useAppStore } from '@/hooks/useStore';
 import type { Point } from '@/lib/geometry';
 import type { MapRequest } from '@/lib/routes';
 import type { Camera, InitialView, Insets, WorldMapHandle } from '@/map/types';
 import { saveCamera, selectCamera } from '@/store/settings';
-
-import { CLOSE_UP_ZOOM } from './useMapStage';
 
 function viewFor({ x, y, z }: MapRequest, points: readonly Point[]): InitialView | undefined {
   const lone = points.length === 1 ? points[0] : undefined;

@@ -11,15 +11,15 @@ import type { MapRequest } from '@/lib/routes';
 import type { OwnPinOverlay } from '../overlay';
 import { MovePrompt } from '../ownPins/MovePrompt';
 import { SearchResults } from '../search/SearchResults';
-import type { StageActions } from '../useMapStage';
+import type { OverlayActions } from '../useOverlays';
 import { AllHiddenBanner } from './AllHiddenBanner';
-import { FilterChips } from './FilterChips';
+import { MapChips } from './MapChips';
 
 interface Props {
   searching: boolean;
   moving: OwnPinOverlay | undefined;
   showingSteps: boolean;
-  stage: StageActions;
+  overlays: OverlayActions;
   onAsk: (request: MapRequest) => void;
   onBack: (() => void) | undefined;
   /** The focus bar. */
@@ -31,7 +31,7 @@ export function TopControls({
   searching,
   moving,
   showingSteps,
-  stage,
+  overlays,
   onAsk,
   onBack,
   children,
@@ -39,14 +39,14 @@ export function TopControls({
   const { top } = useSafeAreaInsets();
   const [text, setText] = useState('');
   if (text && !searching) setText('');
-  useBackButton(searching, stage.close);
-  const search = () => searching || stage.show({ kind: 'search' });
+  useBackButton(searching, overlays.close);
+  const search = () => searching || overlays.show({ kind: 'search' });
 
   return (
     <View style={[StyleSheet.absoluteFill, layout.seeThrough]}>
       <StatusBarVeil height={top} />
       <View style={[layout.fill, layout.column, layout.seeThrough, { paddingTop: top + space.sm }]}>
-        {moving && <MovePrompt onCancel={() => stage.show({ ...moving, mode: 'view' })} />}
+        {moving && <MovePrompt onCancel={() => overlays.show({ ...moving, mode: 'view' })} />}
         <View style={[styles.searchLine, layout.row, layout.seeThrough, moving && styles.away]}>
           {onBack && <RoundButton icon="chevron-back" label="Back" onPress={onBack} />}
           <SearchField
@@ -63,15 +63,15 @@ export function TopControls({
           <RoundButton
             icon="settings-outline"
             label="Map Settings"
-            onPress={() => stage.show({ kind: 'settings' })}
+            onPress={() => overlays.show({ kind: 'settings' })}
           />
         </View>
-        {text !== '' && <SearchResults text={text} stage={stage} onAsk={onAsk} />}
+        {text !== '' && <SearchResults text={text} overlays={overlays} onAsk={onAsk} />}
         <View style={[layout.seeThrough, (text !== '' || moving) && styles.away]}>
-          <FilterChips
+          <MapChips
             showingSteps={showingSteps}
             onSteps={() => onAsk(showingSteps ? {} : { steps: true })}
-            onCategories={() => stage.show({ kind: 'categories' })}
+            onCategories={() => overlays.show({ kind: 'categories' })}
           />
           <View style={[styles.notices, layout.seeThrough]}>
             {children}

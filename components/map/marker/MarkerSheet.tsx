@@ -9,20 +9,21 @@ import type { Marker } from '@/lib/schema';
 
 import { PickUps } from '../gather/PickUps';
 import type { MarkerOverlay } from '../overlay';
-import type { StageActions } from '../useMapStage';
+import type { OverlayActions } from '../useOverlays';
+import { EntryPreview } from './EntryPreview';
 import { FoundToggle } from './FoundToggle';
-import { EntryPreview, MarkerMentions } from './MarkerLinks';
+import { MarkerMentions } from './MarkerMentions';
 import { AddNoteButton, MarkerNote } from './MarkerNote';
 import { Namesakes } from './Namesakes';
 
 interface Props {
   marker: Marker | undefined;
   arrival: MarkerOverlay | undefined;
-  stage: StageActions;
+  overlays: OverlayActions;
 }
 
 /** Rises over a map that stays usable, and swaps in place when another pin is tapped. */
-export function MarkerSheet({ marker: selected, arrival: latest, stage }: Props) {
+export function MarkerSheet({ marker: selected, arrival: latest, overlays }: Props) {
   const catalog = useCatalog();
   const open = useOpen();
   const marker = useLastDefined(selected);
@@ -63,8 +64,8 @@ export function MarkerSheet({ marker: selected, arrival: latest, stage }: Props)
         )
       }
       footer={footer}
-      onHeight={stage.setSheetHeight}
-      onClose={() => stage.show(stack && { kind: 'stack', ids: stack })}
+      onHeight={overlays.setSheetHeight}
+      onClose={() => overlays.show(stack && { kind: 'stack', ids: stack })}
     >
       <MarkerNote markerId={marker.id} writing={noting === arrival} />
       <PickUps marker={marker} />
@@ -72,7 +73,7 @@ export function MarkerSheet({ marker: selected, arrival: latest, stage }: Props)
       <Namesakes
         name={marker.name}
         walk={walk}
-        onNext={({ id }) => stage.flyTo({ kind: 'marker', id, walked: walk })}
+        onNext={({ id }) => overlays.flyTo({ kind: 'marker', id, walked: walk })}
       />
       {entry && <EntryPreview entry={entry} />}
       {marker.imageKey ? (

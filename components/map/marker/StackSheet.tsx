@@ -5,11 +5,17 @@ import { useCatalog } from '@/hooks/useCatalog';
 import { countOf } from '@/lib/format';
 import type { Marker } from '@/lib/schema';
 
-import type { StageActions } from '../useMapStage';
+import type { OverlayActions } from '../useOverlays';
 import { FoundToggle } from './FoundToggle';
 
 /** Lists the pins that no zoom would part. */
-export function StackSheet({ ids, stage }: { ids?: readonly string[]; stage: StageActions }) {
+export function StackSheet({
+  ids,
+  overlays,
+}: {
+  ids?: readonly string[];
+  overlays: OverlayActions;
+}) {
   const stack = useLastDefined(ids) ?? [];
   const markers = useCatalog().markersWithIds(stack);
   return (
@@ -19,14 +25,14 @@ export function StackSheet({ ids, stage }: { ids?: readonly string[]; stage: Sta
       maxCover={0.6}
       eyebrow="On this spot"
       title={countOf(markers.length, 'marker')}
-      onClose={stage.close}
+      onClose={overlays.close}
     >
       <SheetList
         data={markers}
         renderItem={({ item }) => (
           <StackRow
             marker={item}
-            onPress={() => stage.show({ kind: 'marker', id: item.id, stack })}
+            onPress={() => overlays.show({ kind: 'marker', id: item.id, stack })}
           />
         )}
       />

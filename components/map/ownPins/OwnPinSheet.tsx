@@ -16,7 +16,7 @@ import { OWN_PINS, ownPinName } from '@/lib/places/ownPins';
 import { deletePin, type OwnPin } from '@/store/pins';
 
 import type { OwnPinOverlay } from '../overlay';
-import type { StageActions } from '../useMapStage';
+import type { OverlayActions } from '../useOverlays';
 import { PinEditor } from './PinEditor';
 
 type Mode = OwnPinOverlay['mode'];
@@ -24,19 +24,19 @@ type Mode = OwnPinOverlay['mode'];
 interface Props {
   pin: OwnPin | undefined;
   mode: Mode | undefined;
-  stage: StageActions;
+  overlays: OverlayActions;
 }
 
-export function OwnPinSheet({ pin: selected, mode, stage }: Props) {
+export function OwnPinSheet({ pin: selected, mode, overlays }: Props) {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const pin = useLastDefined(selected);
   const editing = useLastDefined(mode) === 'edit';
   if (!pin) return null;
 
-  const switchTo = (next: Mode) => stage.show({ kind: 'ownPin', id: pin.id, mode: next });
+  const switchTo = (next: Mode) => overlays.show({ kind: 'ownPin', id: pin.id, mode: next });
   const remove = () => {
-    stage.close();
+    overlays.close();
     toast({ message: 'Pin deleted', icon: 'trash', undo: dispatch(deletePin(pin.id)) });
   };
   const footer = editing ? (
@@ -78,8 +78,8 @@ export function OwnPinSheet({ pin: selected, mode, stage }: Props) {
         />
       }
       footer={footer}
-      onHeight={stage.setSheetHeight}
-      onClose={stage.close}
+      onHeight={overlays.setSheetHeight}
+      onClose={overlays.close}
     >
       {editing ? <PinEditor pin={pin} /> : pin.note !== '' && <Text tone="muted">{pin.note}</Text>}
     </Sheet>

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { KeepTyping, NoMatches } from '@/components/lists/SearchNotes';
 import { Button, Card, useKeyboardHeight, useTabBarCover } from '@/components/ui';
+import { CLOSE_UP_ZOOM } from '@/constants/map';
 import { space } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useOpen } from '@/hooks/useOpen';
@@ -14,18 +15,18 @@ import type { MapRequest } from '@/lib/routes';
 import { parseQuery, type Query } from '@/lib/search';
 import { selectPins, type OwnPin } from '@/store/pins';
 
-import { CLOSE_UP_ZOOM, type StageActions } from '../useMapStage';
+import { type OverlayActions } from '../useOverlays';
 import { NamesakesRow, OwnPinRow } from './PlaceRows';
 
 const lastIndex = lruMemoize(indexPlaces<OwnPin>);
 
 interface Props {
   text: string;
-  stage: StageActions;
+  overlays: OverlayActions;
   onAsk: (request: MapRequest) => void;
 }
 
-export function SearchResults({ text, stage, onAsk }: Props) {
+export function SearchResults({ text, overlays, onAsk }: Props) {
   const query = parseQuery(text);
   const places = lastIndex(useCatalog(), useAppSelector(selectPins)).find(query);
   const marginBottom = Math.max(useTabBarCover(), useKeyboardHeight()) + space.sm;
@@ -42,14 +43,14 @@ export function SearchResults({ text, stage, onAsk }: Props) {
               pin={item.pin}
               query={query}
               onPress={() =>
-                stage.flyTo({ kind: 'ownPin', id: item.pin.id, mode: 'view' }, CLOSE_UP_ZOOM)
+                overlays.flyTo({ kind: 'ownPin', id: item.pin.id, mode: 'view' }, CLOSE_UP_ZOOM)
               }
             />
           ) : (
             <NamesakesRow
               markers={item.markers}
               query={query}
-              onPress={() => stage.flyToNearest(item.markers)}
+              onPress={() => overlays.flyToNearest(item.markers)}
               onShowAll={() => onAsk({ named: item.name })}
             />
           )

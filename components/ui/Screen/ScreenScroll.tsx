@@ -6,7 +6,7 @@ import { space } from '@/constants/metrics';
 
 import { useTabBarCover } from '../layout';
 
-const KEYBOARD_MANNERS = {
+const KEYBOARD_BEHAVIOUR = {
   automaticallyAdjustKeyboardInsets: true,
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: 'interactive',
@@ -27,7 +27,7 @@ export function ScreenScroll({
 }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
-      {...KEYBOARD_MANNERS}
+      {...KEYBOARD_BEHAVIOUR}
       contentContainerStyle={[styles.spaced, useMargins(), contentContainerStyle]}
       {...rest}
     />
@@ -38,7 +38,7 @@ export function ScreenScroll({
 export function ScreenList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   return (
     <FlashList
-      {...KEYBOARD_MANNERS}
+      {...KEYBOARD_BEHAVIOUR}
       // Otherwise new search results open scrolled to wherever the old first row went.
       maintainVisibleContentPosition={{ disabled: true }}
       overrideProps={FIRST_DRAW}

@@ -6,6 +6,6 @@ import { layout } from '@/components/ui';
 import { outOfSight } from '@/platform/outOfSight';
 
 /** Hides a tab or a screen while another is in front. */
-export function Scene({ children }: { children: ReactNode }) {
+export function HiddenWhenCovered({ children }: { children: ReactNode }) {
   return <View style={[layout.fill, !useIsFocused() && outOfSight]}>{children}</View>;
 }

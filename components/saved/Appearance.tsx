@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { ACCENT_NAMES, type AccentName, THEME_CHOICES } from '@/lib/appearance';
 import { changeSettings, selectSettings } from '@/store/settings';
 
-import { Section } from '../Section';
+import { Section } from './Section';
 
 const THEMES = THEME_CHOICES.map((value) => ({ value, label: capitalize(value) }));
 

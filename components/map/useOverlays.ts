@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { CLOSE_UP_ZOOM } from '@/constants/map';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useFoundMarks } from '@/hooks/useFound';
 import { useAppSelector } from '@/hooks/useStore';
@@ -12,11 +13,8 @@ import { selectPins } from '@/store/pins';
 
 import { isSelection, type Overlay, type Selection } from './overlay';
 
-/** Where a search hit or a lone focused marker is shown. */
-export const CLOSE_UP_ZOOM = 4;
-
 /** What lies over the map, and a camera that keeps the selected pin clear of it. */
-export function useMapStage(request: MapRequest, controls: Insets) {
+export function useOverlays(request: MapRequest, controls: Insets) {
   const catalog = useCatalog();
   const found = useFoundMarks();
   const ownPins = useAppSelector(selectPins);
@@ -26,9 +24,9 @@ export function useMapStage(request: MapRequest, controls: Insets) {
   const [sheetHeight, setSheetHeight] = useState(0);
 
   // A new request starts on a clear map.
-  const [staged, setStaged] = useState(request);
-  if (staged !== request) {
-    setStaged(request);
+  const [lastRequest, setLastRequest] = useState(request);
+  if (lastRequest !== request) {
+    setLastRequest(request);
     setOverlay(undefined);
   }
 
@@ -59,7 +57,7 @@ export function useMapStage(request: MapRequest, controls: Insets) {
     show(next);
     flight.current = { zoom };
   };
-  const actions = {
+  const overlays = {
     show,
     close: () => show(),
     flyTo,
@@ -70,7 +68,7 @@ export function useMapStage(request: MapRequest, controls: Insets) {
     land: () => void (flight.current = undefined),
     setSheetHeight,
   };
-  return { map, overlay, marker, ownPin, insets, actions };
+  return { map, overlay, marker, ownPin, insets, overlays };
 }
 
-export type StageActions = ReturnType<typeof useMapStage>['actions'];
+export type OverlayActions = ReturnType<typeof useOverlays>['overlays'];

@@ -1,6 +1,5 @@
+import type { InstallProgress } from '@/content/install';
 import { formatBytes } from '@/lib/formatBytes';
-
-import type { InstallProgress } from './install';
 
 /** Where on the whole track each step starts, and how much of it the step takes. */
 const SHARES = {

@@ -30,7 +30,7 @@ const BEHIND_THE_TRAIL = [
 ] as const;
 
 /** A trail up a wooded hill to Wildmark's mark. It takes the height that the words leave. */
-export function Scene() {
+export function LaunchPicture() {
   const { scheme, colours } = useTheme();
   const [shapes] = useState(drawLandscape);
   const inks = scenery[scheme];
@@ -73,7 +73,7 @@ export function Scene() {
           d={shapes.trail}
           fill="none"
           stroke={inks.trail}
-          strokeWidth={4}
+          strokeWidth={stroke.bar}
           strokeLinecap="round"
           strokeDasharray="1 10"
         />

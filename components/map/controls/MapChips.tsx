@@ -13,7 +13,7 @@ interface Props {
   onCategories: () => void;
 }
 
-export function FilterChips({ showingSteps, onSteps, onCategories }: Props) {
+export function MapChips({ showingSteps, onSteps, onCategories }: Props) {
   const dispatch = useAppDispatch();
   const hideFound = useAppSelector((state) => selectSettings(state).hideFound);
   const { categories, isShown, shownCount } = useMapCategories();
