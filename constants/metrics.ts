@@ -32,9 +32,4 @@ export const NARROW_WIDTH = 360;
 
 export const duration = { quick: 140, normal: 220, slow: 400 } as const;
 
-export const spring = {
-  firm: { mass: 1, stiffness: 520, damping: 42 },
-  lively: { mass: 1, stiffness: 420, damping: 22 },
-} as const;
-
 export const fade = { pressed: 0.7, disabled: 0.45 } as const;

@@ -1,11 +1,11 @@
 import chunk from 'lodash/chunk';
 
-import type { Content, Manifest, TableName } from '@/lib/schema';
+import { CONTENT_TABLES, type Content, type Manifest, type TableName } from '@/lib/schema';
 import { sha256 } from '@/platform/digest';
 import { files } from '@/platform/files';
 
 import { createPace } from './pace';
-import { outlineOf, tableName } from './validate';
+import { outlineOf } from './validate';
 
 /** One published version of the game data. */
 export interface Edition {
@@ -34,7 +34,7 @@ const readIndex = async (folder: string): Promise<Index> =>
 export async function writeEdition(folder: string, { manifest, content }: Edition) {
   const parts: Index['parts'] = [];
   const pace = createPace();
-  for (const table of tableName.options) {
+  for (const table of CONTENT_TABLES) {
     for (const [number, rows] of chunk<unknown>(content[table], ROWS_PER_PART).entries()) {
       const file = `${table}-${number}.json`;
       await files.write(`${folder}/${file}`, JSON.stringify(rows));

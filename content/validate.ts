@@ -1,14 +1,17 @@
 import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
-import { z } from 'zod';
 
 import { ContentError } from '@/lib/errors';
-import { CONTENT_FORMAT, contentSchema, rowSchemas, type Content } from '@/lib/schema';
+import {
+  CONTENT_FORMAT,
+  CONTENT_TABLES,
+  contentSchema,
+  rowSchemas,
+  type Content,
+} from '@/lib/schema';
 
 import { check, parseJson } from './checks';
 import { createPace } from './pace';
-
-export const tableName = z.object(rowSchemas).keyof();
 
 const formatOnly = contentSchema.pick({ format: true }).loose();
 
@@ -24,11 +27,11 @@ export async function validate(text: string, onFraction: (done: number) => void)
 
   const content = check(contentSchema, outlineOf(raw), 'badShape');
   const rawRows = (table: string): unknown[] => (Array.isArray(raw[table]) ? raw[table] : []);
-  const total = sumBy(tableName.options, (table) => rawRows(table).length);
+  const total = sumBy(CONTENT_TABLES, (table) => rawRows(table).length);
   const pace = createPace();
   let done = 0;
 
-  for (const table of tableName.options) {
+  for (const table of CONTENT_TABLES) {
     const rows: unknown[] = content[table] ?? [];
     for (const row of rawRows(table)) {
       rows.push(check(rowSchemas[table], row, 'badShape', table, rows.length));

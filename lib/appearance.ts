@@ -1,5 +1,4 @@
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
-export type ThemeChoice = (typeof THEME_CHOICES)[number];
 
 export const ACCENT_NAMES = ['ember', 'moss', 'frost', 'rune'] as const;
 export type AccentName = (typeof ACCENT_NAMES)[number];

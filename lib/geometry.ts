@@ -31,3 +31,15 @@ export function tileGrid(map: MapExtent, z: number) {
   const span = TILE_SIZE * 2 ** (map.maxZoom - z);
   return { columns: Math.ceil(map.width / span), rows: Math.ceil(map.height / span), span };
 }
+
+export const tilePath = ({ z, x, y }: TileAddress) => `${z}/${x}/${y}`;
+
+export function* tilesOfLevel(map: MapExtent, z: number): Generator<TileAddress> {
+  const { columns, rows } = tileGrid(map, z);
+  for (let y = 0; y < rows; y++) for (let x = 0; x < columns; x++) yield { z, x, y };
+}
+
+/** The coarsest first, so that a download cut short still covers the whole map. */
+export function* tilesOf(map: MapExtent): Generator<TileAddress> {
+  for (let z = 0; z <= map.maxZoom; z++) yield* tilesOfLevel(map, z);
+}

@@ -104,6 +104,8 @@ export const rowSchemas = {
   }),
 };
 
+export const CONTENT_TABLES = z.object(rowSchemas).keyof().options;
+
 export const gameSchema = z.object({
   name: optional(text),
   publisher: optional(text),

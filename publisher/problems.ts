@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import { groupBy } from '@/lib/collections';
-import { countOf, formatCount } from '@/lib/format';
+import { countOf, someOf } from '@/lib/format';
 
 /** Tables have rows, numbered as a spreadsheet shows them. Other files have lines. */
 export interface Place {
@@ -50,12 +50,6 @@ export function quote(value: unknown) {
 export function describePlace({ file, table, row, line, column }: Place) {
   const parts = [file, table, row && `row ${row}`, line && `line ${line}`];
   return [...parts, column && (line ? column : `column ${column}`)].filter(Boolean).join(', ');
-}
-
-/** "a, b, c and 7 more". */
-export function someOf(items: readonly (string | number)[], most = 5) {
-  const rest = items.length - most;
-  return items.slice(0, most).join(', ') + (rest > 0 ? ` and ${formatCount(rest)} more` : '');
 }
 
 const REPEATS_SHOWN = 5;

@@ -1,14 +1,13 @@
 import { statSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-
 import sumBy from 'lodash/sumBy';
 
+import { tilePath } from '@/lib/geometry';
 import type { Manifest } from '@/lib/schema';
 
 import { check, type CheckedSource, type SourceOptions } from './check';
 import { isWithin, writeWhole } from './files';
 import { saveLock } from './ids/lock';
-import { tilePath } from './map/tileSet';
 import { describeProblems, isError, Refusal } from './problems';
 import { compare, dropsIds, type TableChanges } from './site/changes';
 import { MANIFEST_FILE, succeeding } from './site/manifest';

@@ -1,13 +1,12 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { groupBy } from '@/lib/collections';
+import type { DoneIds } from '@/lib/quests';
 
 import { setMarks, toggleMark, type Undo } from './edit';
 import { selectTable } from './select';
 import type { RootState, Thunk } from './store';
 import { type Bucket, bucketNumber, EMPTY, idOf, type Table } from './table';
-
-type DoneIds = ReadonlySet<string>;
 
 /** An objective's id is unique only within its quest. */
 export const tickId = (questId: string, objectiveId: string) =>

@@ -14,7 +14,7 @@ import {
 import { space } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useOffline } from '@/hooks/useOffline';
-import { formatBytes } from '@/lib/formatBytes';
+import { formatBytes } from '@/lib/format';
 
 import { describeStock } from './describeStock';
 import { ProgressLine } from './ProgressLine';

@@ -1,5 +1,5 @@
 import type { InstallProgress } from '@/content/install';
-import { formatBytes } from '@/lib/formatBytes';
+import { formatBytes } from '@/lib/format';
 
 /** Where on the whole track each step starts, and how much of it the step takes. */
 const SHARES = {

@@ -1,6 +1,5 @@
 import type { Stock } from '@/content/pictures/offline';
-import { countOf, formatCount } from '@/lib/format';
-import { formatBytes } from '@/lib/formatBytes';
+import { countOf, formatBytes, formatCount } from '@/lib/format';
 
 /** The offline copy in words. `fullSize` is known only if the manifest states it. */
 export function describeStock({ download, kept, total, bytes }: Stock, fullSize?: number) {

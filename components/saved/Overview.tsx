@@ -1,12 +1,9 @@
 import sumBy from 'lodash/sumBy';
 
 import { Badge } from '@/components/ui';
-import { useCatalog } from '@/hooks/useCatalog';
 import { useCategoryFoundCounts } from '@/hooks/useFound';
-import { useAppSelector } from '@/hooks/useStore';
+import { useQuests } from '@/hooks/useQuests';
 import { countOf, formatCount } from '@/lib/format';
-import { questsIn } from '@/lib/quests';
-import { selectDoneByQuest } from '@/store/objectives';
 
 import { FoundSummary } from './found/FoundSummary';
 
@@ -24,10 +21,8 @@ export function Overview() {
 }
 
 function QuestsDone() {
-  const catalog = useCatalog();
-  const ticks = useAppSelector(selectDoneByQuest);
-  const done = questsIn(catalog, ticks, 'Completed').length;
-  const total = catalog.quests().length;
+  const done = useQuests('Completed').length;
+  const total = useQuests('All').length;
   if (total === 0) return null;
   return (
     <Badge

@@ -103,12 +103,20 @@ export function ChipRow({
   );
 }
 
-const LONGEST = 260;
+const WIDEST = 260;
+/** The pill is drawn a little slimmer than the target that it stands for. */
+const PILL_INSET = 3;
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: LONGEST, flexShrink: 1 },
-  // The pill is drawn a little slimmer than the target that it stands for.
-  pill: { position: 'absolute', left: 0, right: 0, top: 3, bottom: 3, borderRadius: corner.pill },
+  chip: { maxWidth: WIDEST, flexShrink: 1 },
+  pill: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: PILL_INSET,
+    bottom: PILL_INSET,
+    borderRadius: corner.pill,
+  },
   target: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,

@@ -13,6 +13,7 @@ export { layout, useFootGap, useIsNarrow, useKeyboardHeight, useTabBarCover } fr
 export { NumberField } from './NumberField';
 export { Picture } from './Picture';
 export { PictureSourceContext, usePictureSource } from './pictureSource';
+export { Ring, type Arc } from './Ring';
 export { RoundButton } from './RoundButton';
 export { Row } from './Row';
 export { NotInGameData } from './Screen/NotInGameData';

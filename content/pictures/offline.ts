@@ -2,13 +2,14 @@ import times from 'lodash/times';
 
 import type { Catalog } from '@/lib/catalog';
 import { hasCode } from '@/lib/errors';
+import { tilesOf } from '@/lib/geometry';
 import type { PictureAddress } from '@/lib/pictures';
 import { files } from '@/platform/files';
 
 import { freeAll } from './free';
 import type { KeptPictures } from './keptPictures';
 import { IMAGES, picturePath, tileFolder } from './paths';
-import { imageKeysOf, tileCount, tilesOf } from './wanted';
+import { imageKeysOf, tileCount } from './wanted';
 
 /** How many of the content's tiles and pictures are on the device. */
 export interface Stock {

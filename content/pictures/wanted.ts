@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 
 import type { Catalog } from '@/lib/catalog';
-import { tileGrid, type MapExtent, type TileAddress } from '@/lib/geometry';
+import { tileGrid, type MapExtent } from '@/lib/geometry';
 import { imageKeysIn } from '@/lib/markdown';
 import { perCatalog } from '@/lib/perCatalog';
 
@@ -21,11 +21,3 @@ export const tileCount = (map: MapExtent) =>
     const { columns, rows } = tileGrid(map, z);
     return columns * rows;
   });
-
-/** The coarsest first, so that a download cut short still covers the whole map. */
-export function* tilesOf(map: MapExtent): Generator<TileAddress> {
-  for (let z = 0; z <= map.maxZoom; z += 1) {
-    const { columns, rows } = tileGrid(map, z);
-    for (let y = 0; y < rows; y += 1) for (let x = 0; x < columns; x += 1) yield { z, x, y };
-  }
-}

@@ -1,9 +1,10 @@
 import once from 'lodash/once';
 
 import { groupBy, indexBy } from '@/lib/collections';
+import { someOf } from '@/lib/format';
 import { fold } from '@/lib/search';
 
-import { quote, someOf } from '../problems';
+import { quote } from '../problems';
 import { suggester } from '../suggest';
 import { listOf } from '../tables/lists';
 import type { SourceRow } from '../tables/row';

@@ -1,3 +1,4 @@
+import { NAMED_HUES } from '@/lib/palette';
 import type { Tier } from '@/lib/schema';
 
 import { describePlace } from '../problems';
@@ -7,12 +8,12 @@ import { createLookup } from './lookup';
 
 const USUAL_TIERS: Tier[] = [
   { level: 0, name: 'Basic', colour: '#8A7F72' },
-  { level: 1, name: 'Common', colour: '#5B6B91' },
-  { level: 2, name: 'Uncommon', colour: '#3C8F3A' },
-  { level: 3, name: 'Rare', colour: '#1F7DB8' },
-  { level: 4, name: 'Epic', colour: '#7C4DCC' },
-  { level: 5, name: 'Legendary', colour: '#B87716' },
-  { level: 6, name: 'Mythic', colour: '#C2372F' },
+  { level: 1, name: 'Common', colour: NAMED_HUES.Slate },
+  { level: 2, name: 'Uncommon', colour: NAMED_HUES.Green },
+  { level: 3, name: 'Rare', colour: NAMED_HUES.Blue },
+  { level: 4, name: 'Epic', colour: NAMED_HUES.Violet },
+  { level: 5, name: 'Legendary', colour: NAMED_HUES.Gold },
+  { level: 6, name: 'Mythic', colour: NAMED_HUES.Red },
 ];
 
 const LOOKS_NUMERIC = /^[-+−]?[\d.,]+$/;

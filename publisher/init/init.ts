@@ -1,9 +1,10 @@
 import { join, parse } from 'node:path';
-
 import sharp from 'sharp';
 
+import { someOf } from '@/lib/format';
+
 import { namesIn, writeWhole } from '../files';
-import { Refusal, someOf } from '../problems';
+import { Refusal } from '../problems';
 import { CONTENT_FILE } from '../site/bundle';
 import { STARTER_PICTURES, STARTER_TEXTS } from './starter';
 

@@ -5,20 +5,18 @@ import memoize from 'lodash/memoize';
 import range from 'lodash/range';
 
 import { groupBy, indexBy } from '@/lib/collections';
-import { countOf } from '@/lib/format';
-import { TILE_SIZE, type MapExtent, type TileAddress } from '@/lib/geometry';
-
-import { quote, Refusal, someOf, type Report } from '../problems';
-import { findReadyTiles, folderOf, merge, type ReadyTile } from './readyTiles';
+import { countOf, someOf } from '@/lib/format';
 import {
-  DENSE_TILE_SIZE,
-  extentOf,
-  fingerprintOf,
-  levelAddresses,
+  TILE_SIZE,
   tilePath,
-  type Drawing,
-  type TileSet,
-} from './tileSet';
+  tilesOfLevel,
+  type MapExtent,
+  type TileAddress,
+} from '@/lib/geometry';
+
+import { quote, Refusal, type Report } from '../problems';
+import { findReadyTiles, folderOf, merge, type ReadyTile } from './readyTiles';
+import { DENSE_TILE_SIZE, extentOf, fingerprintOf, type Drawing, type TileSet } from './tileSet';
 
 /** The side of a level's whole tiles. A level of one cropped tile is like the level above. */
 function sideOf(levels: Map<number, ReadyTile[]>, z: number): number {
@@ -62,13 +60,13 @@ export async function fromFolder(
     return quarters.some(Boolean) ? merge(quarters) : undefined;
   }, tilePath);
 
-  const gaps = levelAddresses(extent, maxZoom).filter((address) => !drawingAt(address));
+  const gaps = [...tilesOfLevel(extent, maxZoom)].filter((address) => !drawingAt(address));
   if (gaps.length > 0) {
     const lacking = `${countOf(gaps.length, 'tile')} (${someOf(gaps.map(tilePath))})`;
     report('warning', { file: pattern }, `The map lacks ${lacking}. Parchment is shown there.`);
   }
   const batches = range(maxZoom, -1, -1).map((z) =>
-    levelAddresses(extent, z).flatMap((address) => {
+    [...tilesOfLevel(extent, z)].flatMap((address) => {
       const drawing = drawingAt(address);
       return drawing ? { ...address, prepare: () => drawing } : [];
     }),

@@ -3,14 +3,13 @@ import { basename, join } from 'node:path';
 import range from 'lodash/range';
 import sharp from 'sharp';
 
-import { TILE_SIZE, type MapExtent } from '@/lib/geometry';
+import { TILE_SIZE, tilesOf, type MapExtent } from '@/lib/geometry';
 
 import { hashFile, sha256 } from '../files';
 import { reasonOf, Refusal } from '../problems';
 import { temporaryFolder } from '../temporary';
 import { crop, decode, halve, imageOf, stack, type Raster } from './raster';
 import {
-  allAddresses,
   DENSE_TILE_SIZE,
   extentOf,
   fingerprintOf,
@@ -104,7 +103,7 @@ export async function fromImage(path: string, wanted: Partial<MapExtent>): Promi
     extent,
     path,
     fingerprint: async () => fingerprintOf(extent, await hashFile(path)),
-    addresses: () => allAddresses(extent),
+    addresses: () => [...tilesOf(extent)],
     batches: () => pyramid(path, extent, density),
   };
 }

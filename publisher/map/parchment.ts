@@ -1,16 +1,9 @@
 import clamp from 'lodash/clamp';
 import sharp from 'sharp';
 
-import { TILE_SIZE, type MapExtent, type Point } from '@/lib/geometry';
+import { TILE_SIZE, tilesOf, type MapExtent, type Point } from '@/lib/geometry';
 
-import {
-  allAddresses,
-  extentOf,
-  fingerprintOf,
-  LONGEST_SIDE,
-  TILE_ENCODING,
-  type TileSet,
-} from './tileSet';
+import { extentOf, fingerprintOf, LONGEST_SIDE, TILE_ENCODING, type TileSet } from './tileSet';
 
 const SHORTEST_SIDE = 2048;
 
@@ -35,7 +28,7 @@ export function parchment(points: Point[], wanted: Partial<MapExtent>): TileSet 
   return {
     extent,
     fingerprint: async () => fingerprintOf(extent, SHEET),
-    addresses: () => allAddresses(extent),
-    batches: () => [allAddresses(extent).map((address) => ({ ...address, prepare: () => sheet }))],
+    addresses: () => [...tilesOf(extent)],
+    batches: () => [[...tilesOf(extent)].map((address) => ({ ...address, prepare: () => sheet }))],
   };
 }

@@ -1,6 +1,4 @@
-import range from 'lodash/range';
-
-import { TILE_SIZE, tileGrid, type MapExtent, type TileAddress } from '@/lib/geometry';
+import { TILE_SIZE, type MapExtent, type TileAddress } from '@/lib/geometry';
 
 import { shortHash } from '../files';
 import { Refusal } from '../problems';
@@ -38,8 +36,6 @@ export const TILE_ENCODING = { quality: 82, effort: 2 };
 export const fingerprintOf = (...parts: unknown[]) =>
   shortHash(JSON.stringify([TILE_ENCODING, parts]));
 
-export const tilePath = ({ z, x, y }: TileAddress) => `${z}/${x}/${y}`;
-
 /** By default the map has just enough levels for zoom 0 to be one tile. */
 export function extentOf(width: number, height: number, maxZoom?: number): MapExtent {
   if (Math.max(width, height) > LONGEST_SIDE) {
@@ -48,11 +44,3 @@ export function extentOf(width: number, height: number, maxZoom?: number): MapEx
   const levels = Math.ceil(Math.log2(Math.max(width, height, TILE_SIZE) / TILE_SIZE));
   return { width, height, maxZoom: maxZoom ?? levels };
 }
-
-export function levelAddresses(extent: MapExtent, z: number): TileAddress[] {
-  const { columns, rows } = tileGrid(extent, z);
-  return range(rows).flatMap((y) => range(columns).map((x) => ({ z, x, y })));
-}
-
-export const allAddresses = (extent: MapExtent) =>
-  range(extent.maxZoom + 1).flatMap((z) => levelAddresses(extent, z));

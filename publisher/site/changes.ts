@@ -1,5 +1,5 @@
 import { indexBy } from '@/lib/collections';
-import { rowSchemas, type Content, type Row, type TableName } from '@/lib/schema';
+import { CONTENT_TABLES, rowSchemas, type Content, type Row, type TableName } from '@/lib/schema';
 
 /** A row as a report names it. */
 export interface Mention {
@@ -26,8 +26,6 @@ const mentions: { [Table in TableName]: (row: Row<Table>) => Mention } = {
   mapLabels: ({ text }) => ({ id: text, name: text }),
 };
 
-export const TABLE_NAMES = Object.keys(mentions) as TableName[];
-
 function compareTable<Table extends TableName>(
   table: Table,
   ...releases: [before: Content | undefined, after: Content]
@@ -51,7 +49,7 @@ function compareTable<Table extends TableName>(
 
 /** The tables that differ between two releases. */
 export function compare(before: Content | undefined, after: Content): TableChanges[] {
-  return TABLE_NAMES.map((table) => compareTable(table, before, after)).filter(
+  return CONTENT_TABLES.map((table) => compareTable(table, before, after)).filter(
     ({ added, changed, removed }) => added.length + changed.length + removed.length > 0,
   );
 }

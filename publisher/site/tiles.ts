@@ -2,8 +2,10 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { tilePath } from '@/lib/geometry';
+
 import { shortHash, writeWhole } from '../files';
-import { tilePath, type Tile, type TileSet } from '../map/tileSet';
+import { type Tile, type TileSet } from '../map/tileSet';
 import { inParallel } from '../parallel';
 
 /** Written last in a tile set. A line a tile: its path, its fingerprint and its file's hash. */

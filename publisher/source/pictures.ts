@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { join, posix } from 'node:path';
-
 import memoize from 'lodash/memoize';
 import sharp from 'sharp';
 
 import { groupByEach } from '@/lib/collections';
+import { someOf } from '@/lib/format';
 
 import { filesUnder, shortHash } from '../files';
 import { inParallel } from '../parallel';
-import { quote, reasonOf, someOf, type Report } from '../problems';
+import { quote, reasonOf, type Report } from '../problems';
 import { suggester } from '../suggest';
 import { headerKey } from '../tables/columns';
 import type { SourceRow } from '../tables/row';

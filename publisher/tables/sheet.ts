@@ -2,8 +2,9 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import once from 'lodash/once';
 
 import { groupBy } from '@/lib/collections';
+import { someOf } from '@/lib/format';
 
-import { quote, someOf, type Report } from '../problems';
+import { quote, type Report } from '../problems';
 import { plainName } from '../source/frontMatter';
 import type { Settings } from '../source/settings';
 import { didYouMean } from '../suggest';

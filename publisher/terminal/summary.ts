@@ -1,10 +1,10 @@
-import { countOf, formatCount } from '@/lib/format';
-import type { Content, TableName } from '@/lib/schema';
+import { countOf, formatCount, someOf } from '@/lib/format';
+import { CONTENT_TABLES, type Content, type TableName } from '@/lib/schema';
 
 import { LOCK_FILE } from '../ids/lock';
-import { describeProblems, quote, someOf } from '../problems';
+import { describeProblems, quote } from '../problems';
 import type { Release } from '../publish';
-import { TABLE_NAMES, type Mention, type TableChanges } from '../site/changes';
+import { type Mention, type TableChanges } from '../site/changes';
 
 const NOUNS: Record<TableName, [one: string, many?: string]> = {
   categories: ['category', 'categories'],
@@ -23,7 +23,7 @@ const rowsOf = (table: TableName, count: number) => countOf(count, ...NOUNS[tabl
 const named = ({ id, name }: Mention) => (id === name ? id : `${id} ${quote(name)}`);
 
 export function describeContent(content: Content) {
-  const counts = TABLE_NAMES.flatMap((table) => {
+  const counts = CONTENT_TABLES.flatMap((table) => {
     const count = content[table]?.length;
     return count ? rowsOf(table, count) : [];
   });

@@ -2,11 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Tap, Text, Tick, useTheme } from '@/components/ui';
 import { BUTTON_HEIGHT, corner, space, stroke, TOUCH_TARGET } from '@/constants/metrics';
-import { useFoundAt } from '@/hooks/useFound';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useFoundAt, useToggleFound } from '@/hooks/useFound';
 import { formatDate } from '@/lib/format';
-import { feelTick } from '@/platform/haptics';
-import { toggleFound } from '@/store/found';
 
 interface Props {
   markerId: string;
@@ -15,7 +12,7 @@ interface Props {
 }
 
 export function FoundToggle({ markerId, compact }: Props) {
-  const dispatch = useAppDispatch();
+  const toggle = useToggleFound();
   const { colours, washOf } = useTheme();
   const foundAt = useFoundAt(markerId);
   const found = foundAt !== undefined;
@@ -27,10 +24,7 @@ export function FoundToggle({ markerId, compact }: Props) {
       role="checkbox"
       aria-label="Found"
       aria-checked={found}
-      onPress={() => {
-        feelTick();
-        dispatch(toggleFound(markerId));
-      }}
+      onPress={() => toggle(markerId)}
       style={[styles.toggle, !compact && [styles.button, look]]}
     >
       <Tick key={markerId} checked={found} />

@@ -4,7 +4,7 @@ import { Badge, Button, layout } from '@/components/ui';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useFoundCount } from '@/hooks/useFound';
 import { useAppSelector } from '@/hooks/useStore';
-import { formatCount } from '@/lib/format';
+import { formatShare } from '@/lib/format';
 import { nextStop } from '@/lib/places/nearest';
 import type { Marker } from '@/lib/schema';
 import { selectFoundAt } from '@/store/found';
@@ -37,7 +37,7 @@ export function Namesakes({ name, walk, onNext }: Props) {
       {total > 0 && (
         <Badge
           tone={found === total ? 'done' : 'muted'}
-          label={`${formatCount(found)} of ${formatCount(total)} found`}
+          label={`${formatShare(found, total)} found`}
         />
       )}
     </View>

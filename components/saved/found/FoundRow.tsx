@@ -4,7 +4,7 @@ import { Icon, layout, Tap, Text, Track, useTheme, Well } from '@/components/ui'
 import { CONTRAST, readableOn } from '@/constants/colour';
 import { space, TOUCH_TARGET } from '@/constants/metrics';
 import type { FoundCount } from '@/hooks/useFound';
-import { formatCount } from '@/lib/format';
+import { formatShare } from '@/lib/format';
 
 interface Props extends FoundCount {
   name: string;
@@ -17,7 +17,7 @@ interface Props extends FoundCount {
 /** A name and its count, over a track as wide as both. */
 export function FoundRow({ name, colour, glyph, found, total, testID, onPress }: Props) {
   const { colours } = useTheme();
-  const count = `${formatCount(found)} of ${formatCount(total)}`;
+  const count = formatShare(found, total);
   const complete = found === total;
   const Frame = onPress ? Tap : View;
   return (

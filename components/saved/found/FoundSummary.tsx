@@ -2,11 +2,10 @@ import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Text } from '@/components/ui';
-import { space } from '@/constants/metrics';
-import { formatCount } from '@/lib/format';
-
-import { type Arc, Ring } from './Ring';
+import { Card, Ring, Text, useIsNarrow, useTheme, type Arc } from '@/components/ui';
+import { CONTRAST, readableOn } from '@/constants/colour';
+import { space, wellSize } from '@/constants/metrics';
+import { formatCount, formatPercent } from '@/lib/format';
 
 interface Props {
   arcs: readonly Arc[];
@@ -15,13 +14,29 @@ interface Props {
   children: ReactNode;
 }
 
+/** As a share of the ring's side. */
+const RING_THICKNESS = 0.11;
+
 export function FoundSummary({ arcs, total, children }: Props) {
+  const { colours } = useTheme();
+  const narrow = useIsNarrow();
+  const side = narrow ? wellSize.xl : wellSize.hero;
+  const found = sumBy(arcs, 'amount');
+  const readable = arcs.map((arc) => ({
+    ...arc,
+    colour: readableOn(arc.colour, colours.card, CONTRAST.graphic),
+  }));
+
   return (
     <Card style={styles.card}>
-      <Ring arcs={arcs} total={total} />
+      <Ring arcs={readable} total={total} side={side} thickness={side * RING_THICKNESS}>
+        <Text variant={narrow ? 'strong' : 'heading'} maxFontSizeMultiplier={1}>
+          {formatPercent(found, total)}
+        </Text>
+      </Ring>
       <View style={styles.words}>
         <View>
-          <Text variant="title">{`${formatCount(sumBy(arcs, 'amount'))} found`}</Text>
+          <Text variant="title">{`${formatCount(found)} found`}</Text>
           <Text variant="caption" tone="muted">
             {`of ${formatCount(total)} on the map`}
           </Text>

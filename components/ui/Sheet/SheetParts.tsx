@@ -107,10 +107,12 @@ export const sheetStyles = StyleSheet.create({
   scroller: { flex: -1, flexGrow: 0, flexShrink: 1, flexBasis: 'auto', overflow: 'scroll' },
 });
 
+const HANDLE_WIDTH = 40;
+
 const styles = StyleSheet.create({
   handle: {
     alignSelf: 'center',
-    width: 40,
+    width: HANDLE_WIDTH,
     height: stroke.bar,
     marginTop: space.sm,
     borderRadius: corner.pill,
