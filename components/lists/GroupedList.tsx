@@ -18,9 +18,6 @@ interface Props<Row> {
 
 type AnyLine = Line<{ id: string }>;
 
-// By default a list opens two rows at a time, and lays the screen out after each pair.
-const FIRST_DRAW = { initialDrawBatchSize: 8 };
-
 const typeOf = (line: AnyLine) => (isHeading(line) ? 'heading' : 'row');
 const keyOf = (line: AnyLine) => (isHeading(line) ? `heading ${line.heading}` : `row ${line.id}`);
 
@@ -38,7 +35,6 @@ export function GroupedList<Row extends { id: string }>(props: Props<Row>) {
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={({ item }) => (isHeading(item) ? renderHeading(item) : renderRow(item))}
-      overrideProps={FIRST_DRAW}
       ListHeaderComponent={top}
       ListEmptyComponent={empty}
     />

@@ -62,11 +62,12 @@ it('takes its ticks and its "Not found" filter from the markers', async () => {
 it('turns pages in the order of the list, and goes back in one step', async () => {
   await openApp('/note/tally');
   expect(screen.queryByRole('button', { name: /Previous/ })).toBeNull();
-  await press('button', /Next.*The Smith’s Ledger/);
-  await press('button', /Next.*A Walking Song/);
+  await press('button', 'Next');
+  await press('button', 'Next');
   expect(screen.getByText('Lore · 3 of 3')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Next|Show on map/ })).toBeNull();
-  await press('button', /Previous.*The Smith’s Ledger/);
+  await press('button', 'Previous');
+  expect(screen.getByRole('heading', { name: 'The Smith’s Ledger' })).toBeOnTheScreen();
   await press('button', 'Back');
   expect(listed()).toEqual(['tally', 'ledger', 'song']);
 });

@@ -92,3 +92,17 @@ test('1,000 quests scroll without blanks, and a recycled card brings nothing alo
   await expect(app.checkbox('Begin Errand 0')).toBeInViewport();
   await expect(app.checkbox('Begin Errand 0')).toBeChecked();
 });
+
+test('back from a quest returns to the same place in a long list', async ({ app, host, page }) => {
+  host.publish(manyQuests(100));
+  await app.open('/quests');
+  await app.radio('Not started').tap();
+  for (let swipe = 0; swipe < 3; swipe++) await drag(page, { x: 200, y: 700 }, { x: 200, y: 200 });
+  const place = await app.testId('quest-q15').boundingBox();
+
+  await app.button(/^Errand 15/).tap();
+  await app.checkbox('Begin Errand 15').tap();
+  await app.button('Back').tap();
+  await expect(app.testId('quest-q15')).toBeHidden();
+  await expect.poll(() => app.testId('quest-q16').boundingBox()).toEqual(place);
+});
