@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     borderRadius: corner.lg,
   },
-  stat: { maxWidth: wellSize.xl + space.lg },
+  stat: { flexShrink: 0, maxWidth: wellSize.xl + space.lg },
 });

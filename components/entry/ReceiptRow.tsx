@@ -46,6 +46,6 @@ export function ReceiptRow({ entryId, amount, detail, testID }: Props) {
 }
 
 const styles = StyleSheet.create({
-  amount: { textAlign: 'right' },
+  amount: { flexShrink: 0, maxWidth: '45%', textAlign: 'right' },
   inLine: { marginRight: iconSize.sm + space.md },
 });

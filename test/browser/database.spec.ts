@@ -1,4 +1,5 @@
 import { timberland } from '../fixtures/crafting';
+import { entry, world } from '../fixtures/world';
 import { expect, test, type App } from './support/app';
 
 /** From top to bottom, as the list reuses its rows in any order. */
@@ -116,4 +117,14 @@ test('back retraces the way to the same search and scroll', async ({ app, host, 
 
   await app.field(/^Search/).fill('stool 2');
   await expect(app.testId('entry-stool-2000')).toBeInViewport();
+});
+
+test('a long name does not squeeze the stat beside it', async ({ app, host }) => {
+  const name = 'Reinforced Thunderforged Greatsword of the Long Winter Nights';
+  host.publish({ ...world, entries: [entry('long', name, { stats: { Damage: '120-180' } })] });
+  await app.open('/database?q=sword');
+  await app.button(/^Sort:/).tap();
+  await app.radio('Damage').tap();
+  const cutOff = await app.text('120-180').evaluate((text) => text.scrollWidth - text.clientWidth);
+  expect(cutOff).toBe(0);
 });
