@@ -7,7 +7,7 @@ import { scaleAt, type Stage } from './camera/projection';
 import type { Rig } from './camera/rig';
 import { useRegion } from './camera/useRegion';
 import { mapGesture } from './gestures/mapGesture';
-import type { Touch } from './gestures/touch';
+import type { Touch } from './gestures/types';
 import { usePresses } from './gestures/usePresses';
 import { PlaceLabels } from './labels/PlaceLabels';
 import { PinLayer } from './pins/PinLayer';

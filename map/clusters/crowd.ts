@@ -26,8 +26,8 @@ export function gatherCrowd(index: PinIndex, rules: CrowdRules) {
   const { categories, categoryIds } = index;
   const { hiddenAsFound, selectedId } = rules;
   const hidden = categoryIds.map((id) => rules.hiddenCategoryIds.includes(id));
-  const selected = selectedId === undefined ? undefined : index.numberOf(selectedId);
-  const focused = new Set(rules.focusIds.flatMap((id) => index.numberOf(id) ?? []));
+  const [selected] = index.numbersOf(selectedId === undefined ? [] : [selectedId]);
+  const focused = new Set(index.numbersOf(rules.focusIds));
 
   const setAside = hiddenAsFound?.slice() ?? new Uint8Array(index.count);
   for (const n of focused) setAside[n] = 1;

@@ -1,5 +1,3 @@
-import once from 'lodash/once';
-
 import type { Size } from '../plane';
 import type { MapPin } from '../types';
 
@@ -24,11 +22,23 @@ export interface PinIndex {
   /** The number of each bucket's first pin, and last of all `count`. */
   starts: Uint32Array;
   pin(n: number): MapPin;
-  numberOf(id: string): number | undefined;
+  numbersOf(ids: readonly string[]): number[];
 }
 
 const PINS_PER_BUCKET = 2;
 const GOLDEN_RATIO = 0.618033988749895;
+
+// A scan, since a Map of every id would stall the first tap for longer than many scans take.
+function placesOf(ids: readonly string[], pins: readonly MapPin[]): number[] {
+  const wanted = new Set(ids);
+  const places: number[] = [];
+  for (let i = 0, missing = wanted.size; missing > 0 && i < pins.length; i++) {
+    if (!wanted.has(pins[i]!.id)) continue;
+    places.push(i);
+    missing -= 1;
+  }
+  return places;
+}
 
 export function indexPins(pins: readonly MapPin[], { width, height }: Size): PinIndex {
   const count = pins.length;
@@ -39,6 +49,7 @@ export function indexPins(pins: readonly MapPin[], { width, height }: Size): Pin
   const tallies = new Map<string, { place: number; size: number }>();
   const buckets = new Uint32Array(count);
   const starts = new Uint32Array(columns * rows + 1);
+  // Positions are clamped in line: on a phone's interpreter, calls are costly.
   for (let i = 0; i < count; i++) {
     const { x, y, categoryId } = pins[i]!;
     const column = ((x < 0 ? 0 : x > width ? width : x) / bucketSide) | 0;
@@ -52,6 +63,7 @@ export function indexPins(pins: readonly MapPin[], { width, height }: Size): Pin
   for (let bucket = 1; bucket < starts.length; bucket++) starts[bucket]! += starts[bucket - 1]!;
 
   const order = new Uint32Array(count);
+  const numbers = new Uint32Array(count);
   const xs = new Float64Array(count);
   const ys = new Float64Array(count);
   const categories = new Uint32Array(count);
@@ -62,6 +74,7 @@ export function indexPins(pins: readonly MapPin[], { width, height }: Size): Pin
     const { place, size } = tallies.get(categoryId)!;
     const n = (starts[buckets[i]!]! -= 1);
     order[n] = i;
+    numbers[i] = n;
     xs[n] = x < 0 ? 0 : x > width ? width : x;
     ys[n] = y < 0 ? 0 : y > height ? height : y;
     categories[n] = place;
@@ -69,14 +82,11 @@ export function indexPins(pins: readonly MapPin[], { width, height }: Size): Pin
     ranks[n] = size + ((i * GOLDEN_RATIO) % 1);
   }
 
-  const pin = (n: number) => pins[order[n]!]!;
-  const numbers = once(() => {
-    const byId = new Map<string, number>();
-    for (let n = 0; n < count; n++) byId.set(pin(n).id, n);
-    return byId;
-  });
   const grid = { bucketSide, columns, rows, starts };
-  const categoryIds = [...tallies.keys()];
-  const numberOf = (id: string) => numbers().get(id);
-  return { count, xs, ys, categories, categoryIds, collectibles, ranks, ...grid, pin, numberOf };
+  const lookups = {
+    categoryIds: [...tallies.keys()],
+    pin: (n: number) => pins[order[n]!]!,
+    numbersOf: (ids: readonly string[]) => placesOf(ids, pins).map((i) => numbers[i]!),
+  };
+  return { count, xs, ys, categories, collectibles, ranks, ...grid, ...lookups };
 }

@@ -9,9 +9,8 @@ function watchFlags(index: PinIndex, found: FoundMarks | undefined) {
   let flags = new Uint8Array(index.count);
 
   function read(ids: readonly string[], into: Uint8Array<ArrayBuffer>) {
-    for (const id of ids) {
-      const n = index.numberOf(id);
-      if (n !== undefined && index.pin(n).collectible) into[n] = Number(found?.has(id));
+    for (const n of index.numbersOf(ids)) {
+      into[n] = index.collectibles[n] && found?.has(index.pin(n).id) ? 1 : 0;
     }
     flags = into;
   }

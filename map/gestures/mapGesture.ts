@@ -1,6 +1,7 @@
 import { Gesture } from 'react-native-gesture-handler';
 
-import { fingersLanded, fingersLifted, fingersMoved, touchEnded, type Surface } from './touch';
+import { fingersLanded, fingersLifted, fingersMoved, touchEnded } from './touch';
+import type { Surface } from './types';
 
 /** It claims the touch at the first movement, before a scroll view round the map can. */
 export function mapGesture(surface: Surface, testID: string) {

@@ -2,53 +2,24 @@
  * Reads every gesture from one stream of finger positions, on the UI thread. Separate pan and pinch
  * recognisers each start late and disagree about the focal point, which makes the map slip.
  */
-import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Point } from '@/lib/geometry';
 
-import type { Stage } from '../camera/projection';
-import { halt, isGliding, perform, release, settle, type Rig } from '../camera/rig';
+import { halt, isGliding, perform, release, settle } from '../camera/rig';
 import { distance } from '../plane';
-import type { Camera } from '../types';
 import { centreOf, followFingers, zoomByDrag } from './fingers';
+import type { Press, Surface, Touch } from './types';
 
 export const DOUBLE_TAP_MS = 300;
 export const LONG_PRESS_MS = 500;
-/** The velocity at release is stale after a rest this long, and wild this soon after a pinch. */
-const FLING_GUARD_MS = 100;
+/** The velocity at release is wild this soon after a pinch. */
+const AFTER_PINCH_MS = 100;
+/** And stale after a rest, which is counted in frames so that one slow frame cannot pass for it. */
+const RESTING_FRAMES = 6;
 /** In points: how far a tap may wander, and how far apart a double tap's halves may land. */
 const TAP_SLOP = 8;
 const DOUBLE_TAP_SLOP = 32;
-
-/** From the first finger down to the last one up. */
-export interface Touch {
-  phase: 'still' | 'held' | 'dragging' | 'tapped';
-  /** What it began as: a new touch, the second half of a double tap, or the catch of a glide. */
-  role: 'first' | 'second' | 'catch';
-  /** The middle of the fingers when the last of them landed. */
-  origin: Point;
-  mostFingers: number;
-  fingers: Point[];
-  /** Where the fingers were when the camera last caught up with them. */
-  followed: Point[];
-  movedAt: number;
-  /** When the number of fingers last changed to anything but none, or the tap ended. */
-  changedAt: number;
-}
-
-export interface Press {
-  kind: 'tap' | 'secondTouch' | 'long';
-  spot: Point;
-  camera: Camera;
-}
-
-export interface Surface {
-  rig: Rig;
-  stage: Stage;
-  touch: SharedValue<Touch | null>;
-  onPress(press: Press): void;
-}
 
 function report({ rig, onPress }: Surface, kind: Press['kind'], spot: Point) {
   'worklet';
@@ -75,6 +46,17 @@ function catchUp({ rig, stage }: Surface, touch: Touch) {
   );
 }
 
+/** Browsers report each finger on its own. The camera moves once a frame, when it has them all. */
+function followUntilRest(surface: Surface, touch: Touch) {
+  'worklet';
+  const step = () => {
+    catchUp(surface, touch);
+    touch.stillFrames += 1;
+    if (touch.stillFrames < RESTING_FRAMES) requestAnimationFrame(step);
+  };
+  requestAnimationFrame(step);
+}
+
 function begin(surface: Surface, fingers: Point[]) {
   'worklet';
   const now = Date.now();
@@ -91,7 +73,7 @@ function begin(surface: Surface, fingers: Point[]) {
     mostFingers: fingers.length,
     fingers,
     followed: fingers,
-    movedAt: now,
+    stillFrames: RESTING_FRAMES,
     changedAt: now,
   };
   surface.touch.set(touch);
@@ -122,11 +104,10 @@ export function fingersMoved(surface: Surface, fingers: Point[]) {
   if (touch?.fingers.length !== fingers.length) return;
   const strayed = (start: Point, n: number) => distance(start, fingers[n] ?? start) > TAP_SLOP;
   if (touch.phase !== 'dragging' && !touch.followed.some(strayed)) return;
-  // Browsers report each finger on its own. The camera moves once, when the frame has them all.
-  if (touch.followed === touch.fingers) requestAnimationFrame(() => catchUp(surface, touch));
+  if (touch.stillFrames >= RESTING_FRAMES) followUntilRest(surface, touch);
   touch.phase = 'dragging';
   touch.fingers = fingers;
-  touch.movedAt = Date.now();
+  touch.stillFrames = 0;
 }
 
 function tap(surface: Surface, touch: Touch) {
@@ -164,9 +145,8 @@ export function touchEnded(surface: Surface, velocity?: Point) {
   if (rig.animation.get()) return;
   if (touch.phase !== 'dragging') return settle(rig);
 
-  const now = Date.now();
-  const justPinched = touch.mostFingers > 1 && now - touch.changedAt < FLING_GUARD_MS;
-  const flung = now - touch.movedAt < FLING_GUARD_MS && !justPinched && !zoomsOneHanded(touch);
+  const justPinched = touch.mostFingers > 1 && Date.now() - touch.changedAt < AFTER_PINCH_MS;
+  const flung = touch.stillFrames < RESTING_FRAMES && !justPinched && !zoomsOneHanded(touch);
   rig.zooming.set(false);
   release(rig, flung ? velocity : undefined, stage);
 }

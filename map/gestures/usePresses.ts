@@ -9,7 +9,8 @@ import { markAt, moveToSplit } from '../pins/pressing';
 import { contains } from '../plane';
 import type { WorldMapProps } from '../types';
 import { useStableCallback } from '../useStableCallback';
-import { DOUBLE_TAP_MS, type Press } from './touch';
+import { DOUBLE_TAP_MS } from './touch';
+import type { Press } from './types';
 
 type Listeners = Pick<WorldMapProps, 'onPinPress' | 'onStackPress' | 'onMapPress' | 'onLongPress'>;
 

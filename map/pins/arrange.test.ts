@@ -155,6 +155,13 @@ describe('arranging', () => {
     expect(drawnMarks(at(5))[0].nameSide).toBe('left');
   });
 
+  it('does not repeat a place’s label as its pin’s name', () => {
+    const cast = castOf([pin('The Mill', 4000, 3000)], {
+      labels: [{ text: 'The Mill', x: 4000, y: 3050 }],
+    });
+    expect(marksOf(cast, regionAt(5, 4000, 3000))[0].nameSide).toBeUndefined();
+  });
+
   it('names pins when zoomed in, on a side where there is room', () => {
     const cast = castOf(
       ['Alder', 'Birch', 'Cedar'].map((name, n) => pin(name, 4000 + 140 * n, 3000)),

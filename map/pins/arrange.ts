@@ -63,9 +63,8 @@ export function arrange(cast: Cast, region: Region, before?: Arrangement): Arran
   const footprints = unnamed.map((mark) => footprintOf(mark, shapeFor(cast, mark), scale));
   const settled = sameZoom ? before.labels : [];
   const labels = placeLabels(cast.labels, { region, scale, footprints, settled });
-  const labelBoxes = labels.map(({ box }) => box);
   const showNames = region.zoom >= Math.min(NAMES_ZOOM, map.maxZoom);
-  const marks = showNames ? withNames(footprints, labelBoxes, scale) : unnamed;
+  const marks = showNames ? withNames(footprints, labels, scale) : unnamed;
 
   const seat = (rows: readonly Row[] = [], some: Mark[]) =>
     sameZoom && before.notches === notches

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { mapLettering } from '@/constants/map';
 import { space } from '@/constants/metrics';
 
+import type { PlacedLabel } from '../labels/placement';
 import { overlap, type Box } from '../plane';
 import type { Mark } from './marks';
 import { ringRadius, type Shape } from './shapes';
@@ -42,11 +43,12 @@ function nameBoxes({ mark, headY, left, right }: Footprint, scale: number) {
 }
 
 /** Names each single pin whose name would cover no pin, label or name. Ringed pins go first. */
-export function withNames(footprints: Footprint[], labels: Box[], scale: number): Mark[] {
-  const taken = [...footprints, ...labels];
+export function withNames(footprints: Footprint[], labels: PlacedLabel[], scale: number): Mark[] {
+  const taken = [...footprints, ...labels.map(({ box }) => box)];
+  const alreadyWritten = new Set(['', ...labels.map(({ label }) => label.text)]);
   return sortBy(footprints, ({ mark }) => mark.emphasis === 'plain').map((footprint) => {
     const { mark } = footprint;
-    if (mark.count > 1 || !mark.name) return mark;
+    if (mark.count > 1 || alreadyWritten.has(mark.name)) return mark;
     const boxes = nameBoxes(footprint, scale);
     const sides = ['right', 'left'] as const;
     const nameSide = sides.find((side) => !taken.some((box) => overlap(box, boxes[side])));

@@ -61,6 +61,17 @@ test('the map stays under the fingers as they land, pinch, travel and lift', asy
   expect((await cameraOf(page)).zoom).toBeCloseTo(4.5);
 });
 
+test('a pin keeps its size and its place in the middle of a pinch', async ({ app, page }) => {
+  await app.open('/map?x=4096&y=4096&z=3');
+  await mapAtRest(page);
+  const before = await app.testId('marker-vein-1').boundingBox();
+  await touch(page, 'touchStart', fingersAround(MIDDLE, 80));
+  await slide(page, fingersAround(MIDDLE, 80), fingersAround(MIDDLE, 230));
+  expect((await cameraOf(page)).zoom).toBeGreaterThan(4.4);
+  const during = await app.testId('marker-vein-1').boundingBox();
+  for (const key of ['x', 'y', 'width', 'height']) expect(during[key]).toBeCloseTo(before[key], 0);
+});
+
 test('a pinch stops at zoom 5 and at zoom 0, where the map is centred', async ({ app, page }) => {
   await app.open(viewAt(4));
   await pinch(page, MIDDLE, 40, 300);

@@ -19,10 +19,13 @@ export async function touch(
   page: Page,
   type: TouchType,
   fingers: (Point & { id?: number })[] = [],
+  timestamp?: number,
 ) {
   if (!sessions.has(page)) sessions.set(page, page.context().newCDPSession(page));
   const touchPoints = fingers.map(({ x, y, id }, place) => ({ x, y, id: id ?? place }));
-  await (await sessions.get(page))?.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await (
+    await sessions.get(page)
+  )?.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
 }
 
 const between = (from: Point, to: Point, share: number) => ({
@@ -73,13 +76,15 @@ export async function drag(page: Page, from: Point, to: Point, steps?: number) {
   await touch(page, 'touchEnd');
 }
 
+/** Its events carry their own times, so its speed is the same on a busy machine. */
 export async function fling(page: Page, from: Point, to: Point, steps = 8) {
-  const sent = [touch(page, 'touchStart', [from])];
-  for (let step = 1; step <= steps; step++) {
-    await new Promise((resolve) => setTimeout(resolve, FRAME_MS));
-    sent.push(touch(page, 'touchMove', [between(from, to, step / steps)]));
-  }
-  await Promise.all([...sent, touch(page, 'touchEnd')]);
+  const start = Date.now();
+  const timeOf = (step: number) => (start + step * FRAME_MS) / 1000;
+  const move = (step: number) =>
+    touch(page, 'touchMove', [between(from, to, step / steps)], timeOf(step));
+  await touch(page, 'touchStart', [from], timeOf(0));
+  for (let step = 1; step < steps; step++) await move(step);
+  await Promise.all([move(steps), touch(page, 'touchEnd', [], timeOf(steps))]);
 }
 
 /** Two fingers side by side, `gap` points apart. */
