@@ -1,7 +1,5 @@
-import Constants from 'expo-constants';
-
-/** The origin that the app's code came from: Metro in development, and none in a store build. */
+/** The address that the app's code came from: Metro in development, and none in a release. */
 export function servedFrom(): string | undefined {
-  const host = Constants.expoConfig?.hostUri;
-  return host && `http://${host}`;
+  // Unlike the config's `hostUri`, a debug build knows this as well as Expo Go does.
+  return __DEV__ ? import.meta.url : undefined;
 }

@@ -1,4 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { clearInitialURL } from 'expo-linking';
+import { useEffect } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { RecordsNotices } from '@/components/saved/RecordsNotices';
@@ -11,6 +13,8 @@ import { Tabs } from './Tabs';
 export function Navigation({ ignoreLink }: { ignoreLink: boolean }) {
   const { scheme, colours } = useTheme();
   const colors = { ...DefaultTheme.colors, background: colours.backdrop[0] };
+  // Android can keep the process of a closed app, and with it the link that was last followed.
+  useEffect(() => clearInitialURL, []);
   return (
     <NavigationContainer
       linking={linking}

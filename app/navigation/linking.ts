@@ -24,6 +24,8 @@ function shownBy(state: State): Destination {
 
 export const linking: LinkingOptions<object> = {
   prefixes: ['wildmark://', Linking.createURL('/')],
+  // `expo run` starts a debug build with this link, which names no screen.
+  filter: (url) => !url.includes('://expo-development-client/'),
   // The newest link and not the first, as one may arrive while the first download runs.
   getInitialURL: Linking.getLinkingURL,
   getStateFromPath: (path) =>

@@ -28,6 +28,11 @@ it('offers a way back from a link that leads nowhere', async () => {
   expect(activeTab()).toHaveAccessibleName('Map');
 });
 
+it('opens on the Map when `expo run` starts a debug build', async () => {
+  await openApp('/expo-development-client/?url=http%3A%2F%2Flocalhost%3A8081');
+  expect(screen.getByLabelText('Search the map')).toBeOnTheScreen();
+});
+
 it('follows a link on a first launch, and one that arrives while it runs', async () => {
   await openApp('/entry/plank');
   expect(screen.getByRole('heading', { name: 'Plank' })).toBeOnTheScreen();
