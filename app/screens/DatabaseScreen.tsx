@@ -1,4 +1,4 @@
-import { useIsFocused, type RouteProp } from '@react-navigation/native';
+import type { RouteProp } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryGrid } from '@/components/database/CategoryGrid';
@@ -40,7 +40,7 @@ export function DatabaseScreen({ route }: { route: RouteProp<ScreenParams, 'Data
     clear,
     showCategory,
   } = useBrowse(route.params);
-  useBackButton(useIsFocused() && listing, clear);
+  useBackButton(listing, clear);
   useTabPressedAgain(clear);
   useIndexing(catalog);
 

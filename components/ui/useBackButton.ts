@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { onBackButton } from '@/platform/backButton';
 
-/** While `active`, Android's back button (Escape in a browser) does this and nothing else. */
+/** While `active` on the screen in front, Android's back button (or Escape) does only this. */
 export function useBackButton(active: boolean, handler: () => void) {
+  const taken = useIsFocused() && active;
   const handle = useEffectEvent(handler);
-  useEffect(() => (active ? onBackButton(() => handle()) : undefined), [active]);
+  useEffect(() => (taken ? onBackButton(() => handle()) : undefined), [taken]);
 }

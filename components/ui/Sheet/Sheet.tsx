@@ -14,7 +14,7 @@ export function Sheet(props: SheetProps) {
   const [showing, setShowing] = useState(false);
   if (props.open && !showing) setShowing(true);
   if (showing && !props.open && !inFront) setShowing(false);
-  useBackButton(props.open && inFront, props.onClose);
+  useBackButton(props.open, props.onClose);
 
   if (!showing || !inFront) return null;
   return (
