@@ -1,5 +1,5 @@
 import { createContext, use, type ReactNode } from 'react';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider } from 'react-native-paper';
 
 import { buildTheme, type Scheme, type Theme } from '@/constants/theme';
 import { face } from '@/constants/type';
@@ -14,13 +14,14 @@ const paperFonts = configureFonts({
   config: { fontFamily: face.bold, fontWeight: 'normal' },
 });
 
+// Paper's Babel plugin does not know its MD3 themes, and importing one bundles all of Paper.
 function paperTheme({ scheme, colours }: Theme) {
-  const stock = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...stock,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     fonts: paperFonts,
     colors: {
-      ...stock.colors,
+      ...DefaultTheme.colors,
       primary: colours.accent,
       onPrimary: colours.onAccent,
       surface: colours.card,
