@@ -12,12 +12,14 @@ export function Fold({ open, style, children }: ViewProps & { open: boolean }) {
   const wasOpen = useSettled(open, duration.slow);
   // Unknown only in a fold that starts open, which takes its children's height without sliding.
   const [height, setHeight] = useState(open ? undefined : 0);
+  // A phone eases from the unknown height too, and the children must hold it open until then.
+  const sized = useSettled(height !== undefined, duration.slow);
   return (
     <Animated.View style={[styles.fold, { height: open ? height : 0 }, motion]}>
       {(open || wasOpen) && (
         <View
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
-          style={[height !== undefined && styles.free, style]}
+          style={[sized && styles.free, style]}
         >
           {children}
         </View>
