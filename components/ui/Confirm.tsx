@@ -1,5 +1,5 @@
 import { createContext, use, useState, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { NARROW_WIDTH, space } from '@/constants/metrics';
 
@@ -35,6 +35,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
         setAsked(undefined);
         resolve(yes);
       };
+      Keyboard.dismiss();
       setAsked({ ...question, answer });
     });
   return (
@@ -60,7 +61,7 @@ function ConfirmDialog({ title, message, action, glyph = 'alert-circle-outline',
       <View style={[styles.scrim, { backgroundColor: colours.scrim }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={cancel} style={StyleSheet.absoluteFill} />
         <Appear style={styles.dialog}>
-          <Card style={styles.card} onAccessibilityEscape={cancel}>
+          <Card collapsable={false} style={styles.card} onAccessibilityEscape={cancel}>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
               <Well glyph={glyph} colour={colours.danger} size="lg" />
               <Text role="heading" variant="heading" centred>

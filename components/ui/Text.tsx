@@ -26,6 +26,7 @@ export function Text({ variant = 'body', tone = 'text', colour, centred, style, 
         styles[variant],
         { color: colour ?? colours[tone] },
         centred && styles.centred,
+        rest.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
       {...rest}
@@ -33,4 +34,9 @@ export function Text({ variant = 'body', tone = 'text', colour, centred, style, 
   );
 }
 
-const styles = StyleSheet.create({ ...lettering, centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...lettering,
+  centred: { textAlign: 'center' },
+  // A set line height never shrinks, so on iOS a rounding error shrinks the letters to a speck.
+  fitted: { lineHeight: undefined },
+});

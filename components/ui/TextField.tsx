@@ -12,9 +12,12 @@ interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   error?: string;
 }
 
-export function TextField({ label, error, multiline, ...rest }: Props) {
+export function TextField({ label, error, multiline, value, onChangeText, ...rest }: Props) {
   const { colours } = useTheme();
   const [focused, setFocused] = useState(false);
+  // A value reaches a sheet one render late. A phone would undo each keystroke meanwhile, which
+  // moves the caret and breaks off the word that the keyboard is composing.
+  const [typed, setTyped] = useState<string>();
   const edge = error ? colours.danger : focused ? colours.accent : colours.border;
   return (
     <View style={styles.field}>
@@ -24,8 +27,16 @@ export function TextField({ label, error, multiline, ...rest }: Props) {
       <Input
         aria-label={label}
         multiline={multiline}
+        value={typed ?? value}
+        onChangeText={(text) => {
+          setTyped(text);
+          onChangeText?.(text);
+        }}
         onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onBlur={() => {
+          setFocused(false);
+          setTyped(undefined);
+        }}
         style={[
           styles.input,
           multiline && styles.tall,

@@ -19,7 +19,9 @@ export function useTabBarCover(): number {
   return useFootGap() + TAB_BAR.height + TAB_BAR.rise;
 }
 
+/** How much of the screen's foot the keyboard covers. */
 export function useKeyboardHeight(): number {
+  const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(
     () => (Keyboard.isVisible() && Keyboard.metrics()?.height) || 0,
   );
@@ -34,7 +36,8 @@ export function useKeyboardHeight(): number {
     ];
     return () => listeners.forEach((listener) => listener.remove());
   }, []);
-  return height;
+  // Android leaves out the navigation bar, on which the keyboard stands.
+  return Platform.OS === 'android' && height > 0 ? height + bottom : height;
 }
 
 export const layout = StyleSheet.create({

@@ -9,8 +9,8 @@ import { TEXT_LIMITS } from '@/store/schema';
 export function MarkerNote({ markerId, writing }: { markerId: string; writing: boolean }) {
   const dispatch = useAppDispatch();
   const saved = useAppSelector((state) => selectMarkerNote(state, markerId));
-  const [typed, setTyped] = useState<string>();
-  if (!writing && !saved && typed === undefined) return null;
+  const [edited, setEdited] = useState(false);
+  if (!writing && !saved && !edited) return null;
   return (
     <TextField
       multiline
@@ -18,9 +18,9 @@ export function MarkerNote({ markerId, writing }: { markerId: string; writing: b
       placeholder="Only you can see this"
       autoFocus={writing}
       maxLength={TEXT_LIMITS.note}
-      value={typed ?? saved}
+      value={saved}
       onChangeText={(text) => {
-        setTyped(text);
+        setEdited(true);
         dispatch(setMarkerNote(markerId, text));
       }}
     />

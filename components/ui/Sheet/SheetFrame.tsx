@@ -87,6 +87,8 @@ export function SheetFrame({
         keyboardBlurBehavior="restore"
         handleComponent={null}
         backgroundComponent={SheetGround}
+        // gorhom's frame grows more slowly than the sheet rises, which would leave a gap under it.
+        backgroundStyle={{ minHeight: height }}
         // gorhom's default makes the sheet one element, which hides its contents from VoiceOver.
         accessible={false}
         accessibilityRole={null}
@@ -97,6 +99,8 @@ export function SheetFrame({
           role="dialog"
           aria-label={heading.title}
           aria-modal={modal}
+          // Or a phone would flatten it away, and VoiceOver's escape gesture with it.
+          collapsable={false}
           onAccessibilityEscape={heading.onClose}
           onLayout={({ nativeEvent }) => {
             const measured = Math.ceil(nativeEvent.layout.height);
