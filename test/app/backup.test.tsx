@@ -7,7 +7,7 @@ import { CACHES, disk } from '../fakes/disk';
 import sample from '../fixtures/backup-format-1.json';
 import stored from '../fixtures/records-format-1.json';
 import { resetDevice } from '../support/device';
-import { openApp, press, restartApp, settle } from '../support/renderApp';
+import { openApp, press, restartApp, settle, shows } from '../support/renderApp';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -15,8 +15,6 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 beforeEach(resetDevice);
 
 const COPY = `${CACHES}/picked.json`;
-
-const shows = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function pick(content) {
   disk.files.set(COPY, Buffer.from(content));

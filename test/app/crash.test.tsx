@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { resetDevice } from '../support/device';
-import { launchApp, press, TAB_ROLE } from '../support/renderApp';
+import { launchApp, press, shows, TAB_ROLE } from '../support/renderApp';
 
 jest.mock('@/app/screens/LoreScreen', () => ({
   LoreScreen() {
@@ -13,7 +13,7 @@ it('names the cause of a crash, and starts again on the Map instead of the link 
   jest.spyOn(console, 'error').mockImplementation(() => {});
   await resetDevice();
   launchApp('/lore');
-  expect(await screen.findByText('The ink ran')).toBeOnTheScreen();
+  await shows('The ink ran');
   await press('button', 'Start again');
   expect(await screen.findByRole(TAB_ROLE, { selected: true })).toHaveAccessibleName('Map');
 });

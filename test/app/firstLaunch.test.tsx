@@ -13,6 +13,7 @@ import {
   press,
   restartApp,
   settle,
+  shows,
   TAB_ROLE,
 } from '../support/renderApp';
 
@@ -39,7 +40,7 @@ it('acceptance check 1: a fresh install downloads, shows the Map, and has nothin
 it('acceptance check 2: offline, a fresh install offers Retry, which then loads the Map', async () => {
   standIn.setFault('fail');
   launchApp();
-  expect(await screen.findByText(FAILED)).toBeOnTheScreen();
+  await shows(FAILED);
   expect(screen.getByText('The content server could not be reached.')).toBeOnTheScreen();
 
   standIn.setFault();
@@ -64,7 +65,7 @@ it('shows progress and a tip, and fails after one hang of 20 seconds', async () 
 it('keeps nothing of a first download with a bad hash', async () => {
   standIn.setFault('badHash');
   launchApp();
-  expect(await screen.findByText('The download does not match its checksum.')).toBeOnTheScreen();
+  await shows('The download does not match its checksum.');
   expect(disk.documents()).toEqual([]);
 });
 
@@ -80,6 +81,6 @@ it('downloads damaged content again, and keeps what the player saved', async () 
 it('stops with a message in a store build that names no manifest', async () => {
   process.env.EXPO_PUBLIC_CONTENT_SOURCE = '';
   launchApp();
-  expect(await screen.findByText(/Set EXPO_PUBLIC_MANIFEST_URL/)).toBeOnTheScreen();
+  await shows(/Set EXPO_PUBLIC_MANIFEST_URL/);
   expect(screen.queryByRole(TAB_ROLE)).toBeNull();
 });

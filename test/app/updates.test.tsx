@@ -4,7 +4,7 @@ import { disk, DOCUMENTS } from '../fakes/disk';
 import { world } from '../fixtures/world';
 import type { Fault } from '../support/host';
 import { withLiveHost } from '../support/liveHost';
-import { goTo, launchApp, openApp, press, restartApp, settle } from '../support/renderApp';
+import { goTo, launchApp, openApp, press, restartApp, settle, shows } from '../support/renderApp';
 
 const live = withLiveHost();
 const FAILED = 'Update failed, still on 1.0.';
@@ -21,13 +21,13 @@ it('acceptance check 12: a favourite that an update removes is counted as gone',
   await goTo('Saved');
   live.host.publish(swordless, { version: '2.0' });
   await check();
-  expect(await screen.findByText('Game data updated to 2.0.')).toBeOnTheScreen();
+  await shows('Game data updated to 2.0.');
   expect(screen.getByText('1 saved items no longer in the game data.')).toBeOnTheScreen();
   expect(screen.queryByText('Iron Sword')).toBeNull();
 
   live.host.publish(world, { version: '1.0' });
   await check();
-  expect(await screen.findByText('Game data updated to 1.0.')).toBeOnTheScreen();
+  await shows('Game data updated to 1.0.');
   expect(screen.getByText('Iron Sword')).toBeOnTheScreen();
   expect(screen.queryByText(/no longer in the game data/)).toBeNull();
 });
@@ -40,7 +40,7 @@ it('launches without waiting for the host, and then follows an update that remov
   expect(screen.getByRole('heading', { name: 'Iron Sword' })).toBeOnTheScreen();
 
   release();
-  expect(await screen.findByText('Game data updated to 2.0.')).toBeOnTheScreen();
+  await shows('Game data updated to 2.0.');
   expect(screen.getByText('This entry is not in the game data')).toBeOnTheScreen();
 });
 
@@ -50,7 +50,7 @@ it('joins the check that is under way when the player asks for one', async () =>
   await restartApp('/saved');
   await check();
   release();
-  expect(await screen.findByText('Game data is up to date.')).toBeOnTheScreen();
+  await shows('Game data is up to date.');
   await manifestRequests(2);
 });
 
@@ -62,7 +62,7 @@ it.each<[Fault, string]>([
   live.host.publish(swordless, { version: '2.0' });
   live.host.fail(fault, 'bundle');
   await restartApp('/entry/sword');
-  expect(await screen.findByText(FAILED)).toBeOnTheScreen();
+  await shows(FAILED);
   expect(screen.getByText(cause)).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Iron Sword' })).toBeOnTheScreen();
 });
@@ -70,13 +70,15 @@ it.each<[Fault, string]>([
 it('says nothing of finding no network, until the player asks', async () => {
   await openApp();
   live.host.fail('offline');
+  // Only a quick failure is tried again, and a busy machine must not make this one slow.
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
   await restartApp('/saved');
-  await manifestRequests(3);
+  await manifestRequests(3).finally(() => clock.mockRestore());
   await settle();
   expect(screen.queryByText(FAILED)).toBeNull();
 
   await check();
-  expect(await screen.findByText(FAILED)).toBeOnTheScreen();
+  await shows(FAILED);
   expect(screen.getByText(UNREACHABLE)).toBeOnTheScreen();
 });
 

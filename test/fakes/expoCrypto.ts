@@ -1,8 +1,6 @@
 // expo-crypto's own mock hashes everything to zeros.
 import { createHash } from 'node:crypto';
 
-export { randomUUID } from 'node:crypto';
-
 export const CryptoDigestAlgorithm = { SHA256: 'sha256' };
 
 export const digest = async (algorithm: string, bytes: Uint8Array) =>

@@ -1,3 +1,5 @@
+import { MEGABYTE } from '@/lib/limits';
+
 /**
  * AsyncStorage 2.2 as its three implementations really write, one durable step at a time:
  * - android: each call is one SQLite transaction, in 6 MB, and a row over 2 MB cannot be read;
@@ -8,7 +10,6 @@
  */
 export const SYSTEMS = ['android', 'ios', 'web'] as const;
 
-const MEGABYTE = 1024 * 1024;
 const CAPACITY = { android: 6 * MEGABYTE, ios: Infinity, web: 5 * MEGABYTE };
 const WHEN_FULL = {
   android: 'database or disk is full (code 13 SQLITE_FULL)',

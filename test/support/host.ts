@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type RequestListener, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -7,6 +6,7 @@ import sharp from 'sharp';
 import { tileGrid } from '@/lib/geometry';
 import { CONTENT_LIMITS, MEGABYTE } from '@/lib/limits';
 import type { Manifest } from '@/lib/schema';
+import { sha256 } from '@/publisher/files';
 
 import { manifest as fixtureManifest, world } from '../fixtures/world';
 import { zipOf } from './bundle';
@@ -106,8 +106,7 @@ export async function startHost({ content = world, manifest: changes, fallback }
     /** Serves other content, or the given bytes as the zip. An update needs another `version`. */
     publish(next: unknown, manifestChanges: Partial<Manifest> = {}) {
       bundle = Buffer.from(ArrayBuffer.isView(next) ? (next as Uint8Array) : zipOf(next));
-      const sha256 = createHash('sha256').update(bundle).digest('hex');
-      host.manifest = { ...fixtureManifest, sha256, ...manifestChanges };
+      host.manifest = { ...fixtureManifest, sha256: sha256(bundle), ...manifestChanges };
     },
     /** Breaks the named kinds of request, or all of them. */
     fail(fault: Fault, ...kinds: Kind[]) {

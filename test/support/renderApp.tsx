@@ -40,3 +40,12 @@ export async function typeInto(label: string | RegExp, text: string) {
 }
 
 export const goTo = (tab: TabName) => press(TAB_ROLE, tab);
+
+export const shows = async (text: string | RegExp) =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+
+/** The ids of the mounted rows of a kind, whose test ids are such as `entry-plank`. */
+export const listed = (kind: 'entry' | 'quest' | 'note') =>
+  screen
+    .queryAllByTestId(new RegExp(`^${kind}-`))
+    .map(({ props }) => props.testID.slice(kind.length + 1));
