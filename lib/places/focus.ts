@@ -13,7 +13,7 @@ export interface Focus {
 }
 
 /** What some requests need to know about the player. */
-export interface Progress {
+interface Progress {
   isFound: (markerId: string) => boolean;
   nextSteps?: readonly Objective[];
   missingEntryIds?: readonly string[];

@@ -4,7 +4,7 @@ import { createSearchIndex } from '../search';
 import { ownPinName, type NamedPoint } from './ownPins';
 
 /** One row of the map's search: all the markers that share a name, or one of the player's pins. */
-export type Place<Pin> = { name: string } & ({ markers: readonly Marker[] } | { pin: Pin });
+type Place<Pin> = { name: string } & ({ markers: readonly Marker[] } | { pin: Pin });
 
 export function indexPlaces<Pin extends NamedPoint>(catalog: Catalog, ownPins: readonly Pin[]) {
   const places: Place<Pin>[] = ownPins.map((pin) => ({ name: ownPinName(pin), pin }));

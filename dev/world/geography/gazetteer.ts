@@ -15,7 +15,7 @@ export const REGIONS = {
 
 export type RegionId = keyof typeof REGIONS;
 
-export interface Place extends Point {
+interface Place extends Point {
   name: string;
   kind: 'town' | 'beacon' | 'landmark';
   /** How far its buildings and their clearing reach. */

@@ -1,7 +1,7 @@
 import { type Line, line, meander } from '../maths/lines';
 import { PLACES } from './gazetteer';
 
-export interface River {
+interface River {
   name: string;
   /** From source to mouth. */
   course: Line;

@@ -65,7 +65,7 @@ export const mountains: Field = (x, y) =>
 
 const poolNoise = noiseFor('pools', 420, 2);
 const wetness = byRegion({ fen: -0.28 }, -2);
-export const pools: Field = (x, y) => {
+const pools: Field = (x, y) => {
   const wet = wetness(x, y);
   if (wet < -1.5) return wet;
   const room = Math.min(toRoad(x, y), toRiver(x, y) - 40, toPlace(x, y) + 40, land(x, y) - 50);
@@ -102,7 +102,7 @@ const hilliness = byRegion({ cairnmoor: 0.6, fen: -2, saltwrack: -2 }, -0.55);
 export const hills: Field = (x, y) =>
   hilliness(x, y) + hillNoise(x, y) * 0.7 + ramp(mountains(x, y), -260, -40);
 
-export type Ground =
+type Ground =
   | 'sea'
   | 'lake'
   | 'river'
