@@ -113,6 +113,7 @@ describe('moves', () => {
   it.each([
     ['reveal', 3800, underSheet, 222],
     ['reveal', 4200, underSheet, 344],
+    ['reveal', 4200, { ...phone, insets: { ...phone.insets, bottom: 720 } }, 124],
     ['centre', 4200, phone, 422],
     ['centre', 4200, underSheet, 247],
   ])('%s puts a point at y = %d where it should be', (kind, y, stage, screenY) => {

@@ -57,16 +57,16 @@ export function visibleBox(camera: Camera, frame: Frame, margin: number): Box {
   return { left: first.x, top: first.y, right: last.x, bottom: last.y };
 }
 
-/** The uncovered part of the view. Insets that would leave nothing give way in proportion. */
+/** The uncovered part of the view. Where a tall sheet leaves none, it is a sliver above the sheet. */
 export function clearBox({ width, height, insets }: Stage): Box {
   'worklet';
-  const across = Math.min(1, (width - 1) / (insets.left + insets.right || 1));
-  const down = Math.min(1, (height - 1) / (insets.top + insets.bottom || 1));
+  const right = Math.max(width - insets.right, 1);
+  const bottom = Math.max(height - insets.bottom, 1);
   return {
-    left: insets.left * across,
-    top: insets.top * down,
-    right: width - insets.right * across,
-    bottom: height - insets.bottom * down,
+    left: Math.min(insets.left, right - 1),
+    top: Math.min(insets.top, bottom - 1),
+    right,
+    bottom,
   };
 }
 

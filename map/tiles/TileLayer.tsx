@@ -24,6 +24,7 @@ export function TileLayer({ rig, frame, pictures }: Props) {
   const levels = [...groupBy(sortBy(shown, 'z'), ({ z }) => z)];
   return (
     <View aria-hidden style={[styles.sheet, { width: map.width, height: map.height }]}>
+      <View style={[styles.blank, { inset: 1 / scaleAt(0, map) }]} />
       {levels.map(([z, tiles]) => (
         <View key={z} style={[styles.level, { transform: [{ scale: 1 / scaleAt(z, map) }] }]}>
           {tiles.map((tile) => (
@@ -37,6 +38,8 @@ export function TileLayer({ rig, frame, pictures }: Props) {
 
 const styles = StyleSheet.create({
   // Tiles at the right and bottom are padded past the map's edge.
-  sheet: { overflow: 'hidden', backgroundColor: PARCHMENT, pointerEvents: 'none' },
+  sheet: { overflow: 'hidden', pointerEvents: 'none' },
+  // It stops short of the map's edge, where it would show as a pale line.
+  blank: { position: 'absolute', backgroundColor: PARCHMENT },
   level: { position: 'absolute', inset: 0, transformOrigin: 'left top' },
 });
