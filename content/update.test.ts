@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import times from 'lodash/times';
 
+import { describeProgress } from '@/components/gameData/describeProgress';
 import { disk, DOCUMENTS } from '@/test/fakes/disk';
 import { marker, world } from '@/test/fixtures/world';
 import { standIn } from '@/test/standIn';
 import { resetDevice } from '@/test/support/device';
 
-import { describeProgress } from './progress';
 import { readCurrent } from './shelf';
 import { update } from './update';
 

@@ -8,7 +8,7 @@ import { lattice, recipeBook, timberland } from '../fixtures/crafting';
 import { world } from '../fixtures/world';
 import { standIn } from '../standIn';
 import { resetDevice } from '../support/device';
-import { openApp, press, typeInto } from '../support/renderApp';
+import { listed, openApp, press, typeInto } from '../support/renderApp';
 
 function mockSpyingOn(path, name) {
   const actual = jest.requireActual(path);
@@ -30,8 +30,6 @@ async function workFor(step) {
   return { pictures, walks, searches };
 }
 
-const listed = () =>
-  screen.queryAllByTestId(/^entry-/).map(({ props }) => props.testID.replace('entry-', ''));
 const amountIn = (testID) => within(screen.getByTestId(testID)).getByTestId('amount');
 
 beforeEach(resetDevice);
@@ -45,7 +43,7 @@ it('acceptance check 6: three shields roll up to 9 logs', async () => {
 it('acceptance check 11: "ir" lists names that start with it first, and "zzqq" nothing', async () => {
   await openApp('/database');
   await typeInto(/^Search/, 'ir');
-  expect(listed()).toEqual(['iron-bar', 'iron-ore', 'sword', 'wolf']);
+  expect(listed('entry')).toEqual(['iron-bar', 'iron-ore', 'sword', 'wolf']);
   expect(screen.queryByRole('button', { name: /^Weapons/ })).toBeNull();
   await typeInto(/^Search/, 'zzqq');
   expect(screen.getByText("No matches for 'zzqq'.")).toBeOnTheScreen();
@@ -55,9 +53,9 @@ it('mounts a screenful of 2,000 results, and searches once for a keystroke', asy
   standIn.publish(timberland());
   await openApp('/database?q=stool');
   const { pictures, searches } = await workFor(() => typeInto(/^Search/, 'stool 2'));
-  expect(listed()[0]).toBe('stool-2000');
-  expect(listed().length).toBeLessThan(25);
-  expect(pictures).toBeLessThanOrEqual(listed().length);
+  expect(listed('entry')[0]).toBe('stool-2000');
+  expect(listed('entry').length).toBeLessThan(25);
+  expect(pictures).toBeLessThanOrEqual(listed('entry').length);
   expect(searches).toBe(1);
 });
 

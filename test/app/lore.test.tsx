@@ -5,7 +5,7 @@ import { world } from '../fixtures/world';
 import { standIn } from '../standIn';
 import { resetDevice } from '../support/device';
 import { layOutMap, mapAtRest, mapPlacement, spotOf } from '../support/mapGestures';
-import { openApp, press, restartApp, typeInto } from '../support/renderApp';
+import { listed, openApp, press, restartApp, typeInto } from '../support/renderApp';
 
 beforeEach(async () => {
   await resetDevice();
@@ -13,8 +13,6 @@ beforeEach(async () => {
 });
 
 const card = (id) => within(screen.getByTestId(`note-${id}`));
-const listed = () =>
-  screen.queryAllByTestId(/^note-/).map(({ props }) => props.testID.replace('note-', ''));
 
 it('acceptance check 9: "Show on map" centres the map on the note’s marker', async () => {
   await openApp('/lore');
@@ -35,7 +33,7 @@ it('lists title matches before those in the text, with the match stressed', asyn
   expect(screen.getByRole('heading', { name: 'The Forge' })).toBeOnTheScreen();
   expect(card('ledger').getByText('The coal is gone.')).toBeOnTheScreen();
   await typeInto('Search lore', 'coal');
-  expect(listed()).toEqual(['tally', 'ledger']);
+  expect(listed('note')).toEqual(['tally', 'ledger']);
   expect(card('tally').getByText('Coal')).toBeOnTheScreen();
   expect(card('ledger').getByText('coal')).toBeOnTheScreen();
   await typeInto('Search lore', 'zzqq');
@@ -47,12 +45,12 @@ it('takes its ticks and its "Not found" filter from the markers', async () => {
   expect(card('song').queryByRole('checkbox')).toBeNull();
   await press('checkbox', 'Not found');
   fireEvent.press(card('tally').getByRole('checkbox', { name: 'Found' }));
-  expect(listed()).toEqual(['tally', 'ledger']);
+  expect(listed('note')).toEqual(['tally', 'ledger']);
   expect(screen.getByText('1 of 2 found')).toBeOnTheScreen();
 
   await restartApp('/lore');
   await press('checkbox', 'Not found');
-  expect(listed()).toEqual(['ledger']);
+  expect(listed('note')).toEqual(['ledger']);
   await press('button', /The Smith’s Ledger/);
   await press('checkbox', 'Found');
   await press('button', 'Back');
@@ -69,7 +67,7 @@ it('turns pages in the order of the list, and goes back in one step', async () =
   await press('button', 'Previous');
   expect(screen.getByRole('heading', { name: 'The Smith’s Ledger' })).toBeOnTheScreen();
   await press('button', 'Back');
-  expect(listed()).toEqual(['tally', 'ledger', 'song']);
+  expect(listed('note')).toEqual(['tally', 'ledger', 'song']);
 });
 
 it('says so when a note, or all lore, is not in the game data', async () => {

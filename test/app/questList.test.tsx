@@ -6,7 +6,7 @@ import { FORGE_STEPS, manyQuests, stories } from '../fixtures/stories';
 import { world } from '../fixtures/world';
 import { standIn } from '../standIn';
 import { resetDevice } from '../support/device';
-import { goTo, openApp, press, typeInto } from '../support/renderApp';
+import { goTo, listed, openApp, press, typeInto } from '../support/renderApp';
 
 jest.mock('@/hooks/useQuests', () => {
   const hooks = jest.requireActual('@/hooks/useQuests');
@@ -16,8 +16,6 @@ jest.mock('@/hooks/useQuests', () => {
 beforeEach(resetDevice);
 
 const card = (id) => within(screen.getByTestId(`quest-${id}`));
-const listed = () =>
-  screen.queryAllByTestId(/^quest-/).map(({ props }) => props.testID.replace('quest-', ''));
 const toggleCard = (id) => fireEvent.press(card(id).getByRole('button', { name: /^Checklist/ }));
 
 async function tickInDetail(steps) {
@@ -30,12 +28,12 @@ it('acceptance check 7: two ticks of four are In progress, and the rest move it 
   await openApp('/quests');
   await tickInDetail(FORGE_STEPS.slice(0, 2));
   await press('radio', 'In progress');
-  expect(listed()).toEqual(['forge']);
+  expect(listed('quest')).toEqual(['forge']);
   expect(card('forge').getByText('2/4')).toBeOnTheScreen();
   expect(card('forge').getByText('In progress')).toBeOnTheScreen();
 
   await tickInDetail(FORGE_STEPS.slice(2));
-  expect(listed()).toEqual([]);
+  expect(listed('quest')).toEqual([]);
   await press('radio', 'Completed');
   expect(card('forge').getByText('4/4')).toBeOnTheScreen();
   expect(card('forge').getByText('Completed')).toBeOnTheScreen();
@@ -47,11 +45,11 @@ it('keeps a card that leaves the segment until the player looks away', async () 
   await press('radio', 'Not started');
   toggleCard('chests');
   await press('checkbox', 'Open the mossy chest');
-  expect(listed()).toEqual(['forge', 'chests', 'rest']);
+  expect(listed('quest')).toEqual(['forge', 'chests', 'rest']);
   expect(card('chests').getByText('In progress')).toBeOnTheScreen();
   await goTo('Lore');
   await goTo('Quests');
-  expect(listed()).toEqual(['forge', 'rest']);
+  expect(listed('quest')).toEqual(['forge', 'rest']);
 });
 
 it('never lets a double tap on the next objective reach the one after it', async () => {
@@ -86,7 +84,7 @@ it('groups quests, and searches within the segment', async () => {
   standIn.publish(stories);
   await openApp('/quests');
   expect(screen.getByRole('heading', { name: 'Main story' })).toBeOnTheScreen();
-  expect(listed()).toEqual(['forge', 'rest', 'chests', 'a/b ö']);
+  expect(listed('quest')).toEqual(['forge', 'rest', 'chests', 'a/b ö']);
   expect(card('a/b ö').getByText('0/0')).toBeOnTheScreen();
 
   await typeInto('Search quests', 'l');
@@ -95,14 +93,14 @@ it('groups quests, and searches within the segment', async () => {
   await typeInto('Search quests', 'LUG');
   expect(screen.getByText("No matches for 'LUG'.")).toBeOnTheScreen();
   await press('button', 'Look in every quest');
-  expect(listed()).toEqual(['chests']);
+  expect(listed('quest')).toEqual(['chests']);
 });
 
 it('mounts a screenful of 1,000 quests, and renders one card for a tick', async () => {
   standIn.publish(manyQuests(1000));
   await openApp('/quests');
   await press('radio', 'Not started');
-  expect(listed().length).toBeLessThan(25);
+  expect(listed('quest').length).toBeLessThan(25);
   toggleCard('q2');
 
   // Every card calls this hook each time it renders.

@@ -1,8 +1,11 @@
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import 'react-native-gesture-handler/jestSetup';
 
 // No test measures time, and a busy machine must not fail one.
 configure({ asyncUtilTimeout: 20_000 });
+
+// The library's own clean-up waits a turn first, in which a timer can render outside `act`.
+afterEach(cleanupAsync);
 
 jest.mock('react-native-safe-area-context', () => ({
   ...jest.requireActual('react-native-safe-area-context'),
