@@ -51,12 +51,12 @@ export function useBrowse(link: ScreenParams['Database']) {
   };
 }
 
-const NOBODY: ReadonlySet<string> = new Set();
+const NO_IDS: ReadonlySet<string> = new Set();
 
 export function useResults(query: Query, filters: Filters, order: Order | undefined) {
   const catalog = useCatalog();
   const favouriteIds = useAppSelector((state) =>
-    filters.favouritesOnly ? selectFavouriteIds(state) : NOBODY,
+    filters.favouritesOnly ? selectFavouriteIds(state) : NO_IDS,
   );
   const matches = searchEntries(catalog, query);
   const kept = filterEntries(matches, filters, favouriteIds);

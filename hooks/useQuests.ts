@@ -40,8 +40,6 @@ export function useQuests(wanted: QuestFilter): readonly Quest[] {
   );
 }
 
-export const useQuestsInProgress = () => useQuests('In progress');
-
 export function useCompletedCount(quests: readonly Quest[]): number {
   const catalog = useCatalog();
   return useAppSelector((state) => {

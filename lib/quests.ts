@@ -10,9 +10,9 @@ export type QuestState = Exclude<QuestFilter, 'All'>;
 
 /** The objectives ticked in one quest. It may hold ids that an update has removed. */
 export type DoneIds = ReadonlySet<string>;
-export type DoneByQuest = ReadonlyMap<string, DoneIds>;
+type DoneByQuest = ReadonlyMap<string, DoneIds>;
 
-export interface QuestProgress {
+export interface QuestStanding {
   state: QuestState;
   done: number;
   total: number;
@@ -20,7 +20,7 @@ export interface QuestProgress {
   next?: Objective;
 }
 
-export function progressOf(objectives: readonly Objective[], doneIds: DoneIds): QuestProgress {
+export function progressOf(objectives: readonly Objective[], doneIds: DoneIds): QuestStanding {
   const open = objectives.filter(({ id }) => !doneIds.has(id));
   const total = objectives.length;
   const done = total - open.length;

@@ -17,7 +17,7 @@ export interface TextRange {
   end: number;
 }
 
-export interface SearchIndex<Row> {
+interface SearchIndex<Row> {
   /** Every row, alphabetically. */
   all: readonly Row[];
   /** The matches, best first. None unless the query is ready. */

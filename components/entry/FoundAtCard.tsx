@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { FirstFew } from '@/components/lists/FirstFew';
 import { Badge, Button, Row, Text, Track, useTheme, Well } from '@/components/ui';
 import { space } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -9,8 +10,7 @@ import { byRegion } from '@/lib/database/relations';
 import { countOf, formatCount } from '@/lib/format';
 import type { Marker } from '@/lib/schema';
 
-import { FirstFew } from './FirstFew';
-import { SectionCard } from './SectionCard';
+import { TitledCard } from './TitledCard';
 
 /** More markers than this are listed by region. */
 const MOST_BY_NAME = 4;
@@ -31,7 +31,7 @@ function Places({ entryId, markers }: PlacesProps) {
   const { found, total } = useFoundCount(markers);
   const count = `${formatCount(found)}/${formatCount(total)} found`;
   return (
-    <SectionCard
+    <TitledCard
       title="Found at"
       aside={total > 0 && <Badge label={count} tone={found === total ? 'done' : 'muted'} />}
     >
@@ -55,7 +55,7 @@ function Places({ entryId, markers }: PlacesProps) {
         onPress={() => open({ name: 'Map', params: { entry: entryId } })}
         style={styles.spaced}
       />
-    </SectionCard>
+    </TitledCard>
   );
 }
 

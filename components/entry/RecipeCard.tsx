@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FirstFew } from '@/components/lists/FirstFew';
 import { Badge, Chip, layout, Sheet, SheetList } from '@/components/ui';
 import { space } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -10,10 +11,9 @@ import { formatCount } from '@/lib/format';
 import type { Entry, Recipe } from '@/lib/schema';
 import { chooseRecipe } from '@/store/plan';
 
-import { FirstFew } from './FirstFew';
 import { ReceiptRow } from './ReceiptRow';
 import { RecipeOption } from './RecipeOption';
-import { SectionCard } from './SectionCard';
+import { TitledCard } from './TitledCard';
 
 interface Props {
   entry: Entry;
@@ -22,7 +22,7 @@ interface Props {
 
 export function RecipeCard({ entry, recipe }: Props) {
   return (
-    <SectionCard title="Recipe" aside={<RecipeChooser entry={entry} recipe={recipe} />}>
+    <TitledCard title="Recipe" aside={<RecipeChooser entry={entry} recipe={recipe} />}>
       <FirstFew
         title="Ingredients"
         few={12}
@@ -39,7 +39,7 @@ export function RecipeCard({ entry, recipe }: Props) {
         {recipe.station ? <Station name={recipe.station} /> : null}
         <Badge icon="layers-outline" label={`Makes ${formatCount(recipe.outputQty)}`} />
       </View>
-    </SectionCard>
+    </TitledCard>
   );
 }
 

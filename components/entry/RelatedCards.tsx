@@ -1,14 +1,14 @@
 import type { ComponentProps } from 'react';
 
+import { FirstFew } from '@/components/lists/FirstFew';
 import { Text } from '@/components/ui';
 import { useCatalog } from '@/hooks/useCatalog';
 import { leastTaken, madeAt, usesOf } from '@/lib/database/relations';
 import { formatCount } from '@/lib/format';
 import type { Entry } from '@/lib/schema';
 
-import { FirstFew } from './FirstFew';
 import { ReceiptRow } from './ReceiptRow';
-import { SectionCard } from './SectionCard';
+import { TitledCard } from './TitledCard';
 
 /** A note that is only a number is a count. */
 const dropNote = (note?: string) => note?.replace(/^\d+$/, '×$&');
@@ -60,8 +60,8 @@ function ListCard<Item>(list: ComponentProps<typeof FirstFew<Item>>) {
     </Text>
   );
   return (
-    <SectionCard title={list.title} aside={count}>
+    <TitledCard title={list.title} aside={count}>
       <FirstFew {...list} />
-    </SectionCard>
+    </TitledCard>
   );
 }

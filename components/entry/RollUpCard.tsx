@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FirstFew } from '@/components/lists/FirstFew';
 import { Banner, Button, Stepper } from '@/components/ui';
 import { space } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -13,10 +14,9 @@ import { hasSource } from '@/lib/database/relations';
 import type { Entry } from '@/lib/schema';
 
 import { AddToPlan } from './AddToPlan';
-import { FirstFew } from './FirstFew';
 import { ReceiptRow } from './ReceiptRow';
 import { RecipeTree } from './RecipeTree';
-import { SectionCard } from './SectionCard';
+import { TitledCard } from './TitledCard';
 import { STOP_NOTES, StopNotice } from './StopNotice';
 
 /** The recipes are walked here, so that a change of quantity only adds up. */
@@ -29,7 +29,7 @@ function Totals({ entry, root }: { entry: Entry; root: Step }) {
   const [quantity, setQuantity] = useState(1);
   const { materials, stop, pooledOnly } = rollUp(root, quantity);
   return (
-    <SectionCard title="Roll-up" aside={<Stepper value={quantity} onChange={setQuantity} />}>
+    <TitledCard title="Roll-up" aside={<Stepper value={quantity} onChange={setQuantity} />}>
       {stop && <StopNotice stop={stop} />}
       {pooledOnly && (
         <Banner message="Too many branches to round one by one; totals reuse leftovers." />
@@ -40,7 +40,7 @@ function Totals({ entry, root }: { entry: Entry; root: Step }) {
         <WhereToGather entry={entry} root={root} />
         <AddToPlan entry={entry} quantity={quantity} />
       </View>
-    </SectionCard>
+    </TitledCard>
   );
 }
 

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
-import { Text, useSurface, useTheme } from '@/components/ui';
+import { Ring, Text, useSurface, useTheme } from '@/components/ui';
 import { corner, space, stroke, wellSize } from '@/constants/metrics';
 
 interface Props {
@@ -16,8 +15,6 @@ interface Props {
 }
 
 const SIDE = wellSize.lg - space.sm;
-const RADIUS = (SIDE - stroke.bar) / 2;
-const ROUND = 2 * Math.PI * RADIUS;
 
 /** How much is done, for the corner of a header. */
 export function ProgressRing({ label, done, begun = 0, total, figures, colour }: Props) {
@@ -26,19 +23,10 @@ export function ProgressRing({ label, done, begun = 0, total, figures, colour }:
   // Rounded down, so that only all of it is 100%.
   const percent = total > 0 ? Math.floor((100 * done) / total) : 0;
   const text = figures ?? `${percent}%`;
-  const arc = (share: number, ink: string) =>
-    share > 0 && (
-      <Circle
-        cx={SIDE / 2}
-        cy={SIDE / 2}
-        r={RADIUS}
-        fill="none"
-        stroke={ink}
-        strokeWidth={stroke.bar}
-        strokeLinecap="round"
-        strokeDasharray={[ROUND * share, ROUND]}
-      />
-    );
+  const arcs = [
+    { amount: done, colour: colour ?? colours.done },
+    { amount: begun, colour: colours.accentFill[0] },
+  ];
   return (
     <View
       accessible
@@ -49,16 +37,11 @@ export function ProgressRing({ label, done, begun = 0, total, figures, colour }:
       aria-valuenow={percent}
       style={[styles.disc, surface]}
     >
-      <View style={styles.fromTop}>
-        <Svg width={SIDE} height={SIDE}>
-          {arc(1, colours.border)}
-          {arc(begun && (done + begun) / total, colours.accentFill[0])}
-          {arc(done / total, colour ?? colours.done)}
-        </Svg>
-      </View>
-      <Text variant={text.length > 3 ? 'tiny' : 'figure'} allowFontScaling={false}>
-        {text}
-      </Text>
+      <Ring rounded arcs={arcs} total={total} side={SIDE} thickness={stroke.bar}>
+        <Text variant={text.length > 3 ? 'tiny' : 'figure'} allowFontScaling={false}>
+          {text}
+        </Text>
+      </Ring>
     </View>
   );
 }
@@ -71,5 +54,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: corner.pill,
   },
-  fromTop: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

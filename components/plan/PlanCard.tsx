@@ -4,8 +4,9 @@ import { Card, Row, Track, useTheme, Well } from '@/components/ui';
 import { space } from '@/constants/metrics';
 import { useOpen } from '@/hooks/useOpen';
 import { usePlan } from '@/hooks/usePlan';
+import { someOf } from '@/lib/format';
 
-import { listNames, planProgress } from './planWords';
+import { planProgress } from './planProgress';
 
 const NAMED_GOALS = 3;
 
@@ -24,9 +25,7 @@ export function PlanCard() {
         leading={<Well glyph="anvil" />}
         title={started ? status : 'Plan your next craft'}
         detail={
-          started
-            ? `For ${listNames(names, NAMED_GOALS)}`
-            : 'See what you lack and where to get it.'
+          started ? `For ${someOf(names, NAMED_GOALS)}` : 'See what you lack and where to get it.'
         }
       />
       {started && (

@@ -7,8 +7,9 @@ import { useCatalog } from '@/hooks/useCatalog';
 import { useOpen } from '@/hooks/useOpen';
 import type { Plan } from '@/lib/crafting/plan';
 import { hasSource } from '@/lib/database/relations';
+import { someOf } from '@/lib/format';
 
-import { listNames, planProgress } from './planWords';
+import { planProgress } from './planProgress';
 
 const MOST_NAMED = 6;
 
@@ -48,7 +49,7 @@ export function PlanSummary({ plan }: { plan: Plan }) {
       />
       {unmapped.length > 0 && (
         <Text variant="caption" tone="muted" centred>
-          No known source: {listNames(unmapped, MOST_NAMED)}
+          No known source: {someOf(unmapped, MOST_NAMED)}
         </Text>
       )}
     </Card>

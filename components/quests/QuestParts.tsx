@@ -7,7 +7,7 @@ import type { Tone } from '@/constants/theme';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useQuestProgress } from '@/hooks/useQuests';
 import { hueFor } from '@/lib/palette';
-import type { QuestProgress, QuestState } from '@/lib/quests';
+import type { QuestStanding, QuestState } from '@/lib/quests';
 import type { Quest } from '@/lib/schema';
 
 export const STATE_TONES: Record<QuestState, Tone> = {
@@ -24,7 +24,7 @@ export function QuestWell({ quest }: { quest: Quest }) {
   return <Well glyph={knownGlyph(quest.icon, 'flag-variant')} colour={hueFor(place)} />;
 }
 
-export function QuestCount({ progress, icon }: { progress: QuestProgress; icon?: IconName }) {
+export function QuestCount({ progress, icon }: { progress: QuestStanding; icon?: IconName }) {
   const { state, done, total } = progress;
   return (
     <Badge label={`${done}/${total}`} tone={STATE_TONES[state]} icon={icon} style={styles.count} />
@@ -36,7 +36,7 @@ function useFill(state: QuestState) {
   return state === 'Completed' ? colours.done : colours.accentFill[0];
 }
 
-export function QuestRing({ progress: { state, done, total } }: { progress: QuestProgress }) {
+export function QuestRing({ progress: { state, done, total } }: { progress: QuestStanding }) {
   return (
     <ProgressRing
       label="Objectives done"

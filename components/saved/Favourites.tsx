@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EntryRow } from '@/components/entry/EntryRow';
 import { EntryWell } from '@/components/entry/EntryWell';
+import { ShowAllInSheet } from '@/components/lists/ShowAll';
 import { Card, layout, Row, SheetList, Text, useIsNarrow, useTheme, Well } from '@/components/ui';
 import { readableOn } from '@/constants/colour';
 import { space } from '@/constants/metrics';
@@ -15,7 +16,6 @@ import { tierName } from '@/lib/tiers';
 import { selectFavourites } from '@/store/favourites';
 
 import { RowGroup, Section } from './Section';
-import { SeeAll } from './SeeAll';
 
 export function Favourites() {
   const catalog = useCatalog();
@@ -33,9 +33,11 @@ export function Favourites() {
           ))}
         </View>
       ))}
-      <SeeAll title="Favourites" noun="favourites" count={count} shown={newest.length}>
-        <EntryList entries={all} />
-      </SeeAll>
+      {count > newest.length && (
+        <ShowAllInSheet title="Favourites" count={count}>
+          <EntryList entries={all} />
+        </ShowAllInSheet>
+      )}
     </Section>
   );
 }

@@ -1,11 +1,11 @@
+import { FirstFew } from '@/components/lists/FirstFew';
 import { QuestRow } from '@/components/quests/QuestRow';
 import { Row, useTheme, Well } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
-import { useQuestsInProgress } from '@/hooks/useQuests';
+import { useQuests } from '@/hooks/useQuests';
 import type { Quest } from '@/lib/schema';
 
 import { RowGroup, Section } from './Section';
-import { FirstRows } from './SeeAll';
 
 const TITLE = 'Quests in progress';
 const SHOWN = 4;
@@ -15,7 +15,7 @@ const rowFor = (quest: Quest) => <QuestRow key={quest.id} quest={quest} />;
 export function QuestsInProgress() {
   const { colours } = useTheme();
   const open = useOpen();
-  const quests = useQuestsInProgress();
+  const quests = useQuests('In progress');
   return (
     <Section title={TITLE}>
       <RowGroup>
@@ -27,7 +27,7 @@ export function QuestsInProgress() {
             onPress={() => open({ name: 'Quests' })}
           />
         )}
-        <FirstRows title={TITLE} noun="quests" items={quests} shown={SHOWN} rowFor={rowFor} />
+        <FirstFew title={TITLE} items={quests} few={SHOWN} row={rowFor} />
       </RowGroup>
     </Section>
   );

@@ -11,7 +11,7 @@ import { nameOf, recipePicker } from './recipes';
 import { createWalker, gravestStop, topDown, type Step, type Stop } from './walk';
 
 /** The player's records, all by entry id. */
-export interface PlanRecords {
+interface PlanRecords {
   items: ReadonlyMap<string, number>;
   owned: ReadonlyMap<string, number>;
   gathered: ReadonlySet<string>;

@@ -1,7 +1,7 @@
 import { addTo, craftsFor } from './amounts';
 import { topDown, type Step } from './walk';
 
-export interface PooledStep {
+interface PooledStep {
   step: Step;
   need: number;
   crafts: number;

@@ -11,7 +11,7 @@ export interface Material {
   stop?: Stop;
 }
 
-export interface RollUp {
+interface RollUp {
   /** In the order in which the recipes name them, whatever the quantity. */
   materials: Material[];
   stop?: Stop;

@@ -40,7 +40,7 @@ test('thousands of favourites mount only a screenful', async ({ app, host, page 
   }));
   await openRestored(app, page, { ...sampleBackup, favourites });
   await expect(app.testId(/^favourite-/)).toHaveCount(6);
-  await app.button('See all 3,000 favourites').tap();
+  await app.button('Show all 3,000').tap();
   await expect(app.testId('entry-e2992')).toBeVisible();
   expect(await app.testId(/^entry-/).count()).toBeLessThan(200);
   await app.testId('entry-e2992').tap();

@@ -5,7 +5,7 @@ import { Appear } from '@/components/ui';
 import { space } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useOpen } from '@/hooks/useOpen';
-import type { QuestProgress } from '@/lib/quests';
+import type { QuestStanding } from '@/lib/quests';
 import type { Objective } from '@/lib/schema';
 
 import { LocateButton } from '../LocateButton';
@@ -35,7 +35,7 @@ export function CardStep({ objective, ...rest }: StepProps) {
 }
 
 interface NextProps {
-  progress: QuestProgress;
+  progress: QuestStanding;
   style: StyleProp<ViewStyle>;
 }
 

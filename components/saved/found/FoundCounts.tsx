@@ -1,3 +1,4 @@
+import { FirstFew } from '@/components/lists/FirstFew';
 import { Row, Well } from '@/components/ui';
 import { useCategoryFoundCounts } from '@/hooks/useFound';
 import { useOpen } from '@/hooks/useOpen';
@@ -7,7 +8,6 @@ import { OWN_PINS } from '@/lib/places/ownPins';
 import { selectPins } from '@/store/pins';
 
 import { RowGroup, Section } from '../Section';
-import { FirstRows } from '../SeeAll';
 import { FoundRow } from './FoundRow';
 
 const TITLE = 'Found on the map';
@@ -22,7 +22,7 @@ export function FoundCounts() {
   return (
     <Section title={TITLE}>
       <RowGroup>
-        <FirstRows title={TITLE} noun="categories" items={counts} shown={SHOWN} rowFor={rowFor} />
+        <FirstFew title={TITLE} items={counts} few={SHOWN} row={rowFor} />
         <OwnPinsRow />
       </RowGroup>
     </Section>

@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
 
+import { FirstFew } from '@/components/lists/FirstFew';
 import { useCatalog } from '@/hooks/useCatalog';
 import type { FoundCount } from '@/hooks/useFound';
 import { useOpen } from '@/hooks/useOpen';
@@ -11,7 +12,6 @@ import { fold } from '@/lib/search';
 import { selectCategoryFinds } from '@/store/tally';
 
 import { RowGroup, Section } from '../Section';
-import { FirstRows } from '../SeeAll';
 import { FoundRow } from './FoundRow';
 
 /** How many collectible markers each region has, by name. "No region" comes last, as ''. */
@@ -41,7 +41,7 @@ export function Regions({ category }: { category: ColouredCategory }) {
   return (
     <Section title="By region">
       <RowGroup>
-        <FirstRows title={category.name} noun="regions" items={totals} shown={40} rowFor={rowFor} />
+        <FirstFew title={category.name} items={totals} few={40} row={rowFor} />
       </RowGroup>
     </Section>
   );

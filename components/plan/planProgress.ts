@@ -17,9 +17,3 @@ export function planProgress({ materials, missing, crafts }: Plan) {
   if (left > 0) return { share: 1, status: 'Ready to craft', next: `${steps} to go` };
   return { share: 1, status: 'All done', next: 'You have all that you planned' };
 }
-
-/** "Log, Flint and 3 more". */
-export function listNames(names: readonly string[], most: number): string {
-  const shown = names.slice(0, most).join(', ');
-  return names.length > most ? `${shown} and ${names.length - most} more` : shown;
-}

@@ -11,7 +11,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function SectionCard({ title, aside, children }: Props) {
+export function TitledCard({ title, aside, children }: Props) {
   return (
     <Card role="group" aria-label={title} style={styles.card}>
       <SectionTitle title={title} style={styles.title}>
