@@ -1,4 +1,4 @@
-const { withGradleProperties } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest, withGradleProperties } = require('expo/config-plugins');
 
 // Gradle and Xcode bundle a release's code with `expo export:embed`.
 const isRelease =
@@ -14,8 +14,18 @@ if (isRelease && !process.env.EXPO_PUBLIC_MANIFEST_URL?.startsWith('https://')) 
 // Android's default of 6 MB holds one very long playthrough, but not several.
 const RECORDS_ROOM = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '64' };
 
-module.exports = ({ config }) =>
+const withRoomForRecords = (config) =>
   withGradleProperties(config, (gradle) => {
     const others = gradle.modResults.filter(({ key }) => key !== RECORDS_ROOM.key);
     return { ...gradle, modResults: [...others, RECORDS_ROOM] };
   });
+
+// In Arabic or Hebrew, Android would swap `left` and `right`, and scramble the map's tiles and pins.
+const withLeftToRight = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return manifest;
+  });
+
+module.exports = ({ config }) => withLeftToRight(withRoomForRecords(config));

@@ -50,6 +50,10 @@ describe('Android', () => {
     expect(androidManifest()).not.toMatch(/usesCleartextTraffic="true"|networkSecurityConfig/);
   });
 
+  it('is never mirrored by a right-to-left language', () => {
+    expect(androidManifest()).toContain('android:supportsRtl="false"');
+  });
+
   it('has its own id and scheme, and room for the records', () => {
     expect(read('android/app/build.gradle')).toMatch(/applicationId .*app\.wildmark\.companion/);
     expect(androidManifest()).toContain('android:scheme="wildmark"');
