@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, parse } from 'node:path';
 
 const MINUTES = 60_000;
 const HOST = 'https://content.example/manifest.json';
@@ -37,6 +37,20 @@ describe.each(['android', 'ios'])('the release bundle for %s', (platform) => {
 
   it('holds none of the browser’s twins', () => {
     expect(sources.filter((path) => /^\/platform\/.*\.web\./.test(path))).toEqual([]);
+  });
+
+  it('holds only the fonts that the app loads', () => {
+    const faces = readFileSync('constants/type.ts', 'utf8');
+    const fonts = sources.filter((path) => path.endsWith('.ttf')).map((path) => parse(path).name);
+    expect(fonts.filter((name) => !faces.includes(`'${name}'`)).sort()).toEqual([
+      'Ionicons',
+      'MaterialCommunityIcons',
+    ]);
+  });
+
+  it('holds parts of Paper, and not the whole', () => {
+    expect(sources).toContain('/node_modules/react-native-paper/lib/module/core/PaperProvider.js');
+    expect(sources).not.toContain('/node_modules/react-native-paper/lib/module/index.js');
   });
 
   it('points at the content host that it was given', () => {
