@@ -1,9 +1,22 @@
 module.exports = {
   entry: [
+    '{babel,metro}.config.js',
     // Metro picks these in place of their phone twins.
     'platform/*.web.ts',
-    // Bundled or run by path.
+    // These are bundled or loaded by their paths.
     'platform/serviceWorker.ts',
     'publisher/main.ts',
+    'dev/bench/{logic,stories,content/unpacking,map/indexing,records/measure}.ts',
+    'dev/bench/map/leafletPage.js',
+    'test/fakes/expo*.ts',
   ],
+  ignoreDependencies: [
+    // Leaflet's page gets it as a script tag.
+    'leaflet.markercluster',
+    // Knip assumes that every Expo app has it.
+    'expo-updates',
+  ],
+  // It comes with Jest.
+  ignoreUnresolved: ['babel-jest'],
+  babel: true,
 };

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/components/ui';
 
-import { useCamera } from './camera/useCamera';
+import { useRig } from './camera/useRig';
 import { useWheelAndKeys } from './gestures/useWheelAndKeys';
 import { pinRoom } from './pins/shapes';
 import { Scene } from './Scene';
@@ -14,7 +14,7 @@ export function WorldMap({ ref, testID = 'map', style, background, ...props }: W
   const { colours } = useTheme();
   const view = useRef<View>(null);
   const room = pinRoom(props.pinStyle ?? 'pin', props.markerScale ?? 1);
-  const { rig, stage, move, onLayout } = useCamera(ref, props, room);
+  const { rig, stage, move, onLayout } = useRig(ref, props, room);
   useWheelAndKeys(view, move);
 
   return (

@@ -11,6 +11,7 @@ const checks = {
   Formatting: () => run('prettier --check .'),
   Lint: () => run('eslint --max-warnings 0 .'),
   Types: () => run('tsc --noEmit'),
+  'Unused code': () => run('knip'),
   'Jest (Node, iOS and Android)': () => run('jest'),
   'Playwright (Chromium, by touch)': browserTests,
 };

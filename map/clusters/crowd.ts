@@ -5,7 +5,7 @@ import type { PinFilter } from './cells';
 import { groupPins, type Cluster } from './grouping';
 import type { PinIndex } from './pinIndex';
 
-export interface CrowdRules {
+interface CrowdRules {
   hiddenCategoryIds: readonly string[];
   /** A flag for each pin that is hidden because it has been found. */
   hiddenAsFound?: Uint8Array;

@@ -14,7 +14,7 @@ export const WIDEST_NAME = 168;
 const LETTER_WIDTH = 0.56;
 
 /** The map pixels that a mark covers. */
-export interface Footprint extends Box {
+interface Footprint extends Box {
   mark: Mark;
   headY: number;
 }

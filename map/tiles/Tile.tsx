@@ -3,9 +3,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { mapColours } from '@/constants/map';
-import { TILE_SIZE } from '@/lib/geometry';
+import { TILE_SIZE, tilePath } from '@/lib/geometry';
 
-import { tileKey } from './coverage';
 import type { ShownTile, TileSet } from './tileSet';
 
 /** Tiles overlap by this many points, or their smoothed edges would show as seams between levels. */
@@ -24,7 +23,7 @@ export const Tile = memo(function Tile({
   if (!uri) return <View testID="missing-tile" style={[styles.missing, place]} />;
   return (
     <Image
-      testID={`tile-${tileKey(address)}`}
+      testID={`tile-${tilePath(address)}`}
       source={uri}
       alt=""
       contentFit="fill"

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { PARCHMENT } from '@/constants/theme';
 import { groupBy } from '@/lib/collections';
+import { tilePath } from '@/lib/geometry';
 import type { PictureSource } from '@/lib/pictures';
 
 import { scaleAt, type Frame } from '../camera/projection';
 import type { Rig } from '../camera/rig';
-import { tileKey } from './coverage';
 import { Tile } from './Tile';
 import { useTiles } from './useTiles';
 
@@ -28,7 +28,7 @@ export function TileLayer({ rig, frame, pictures }: Props) {
       {levels.map(([z, tiles]) => (
         <View key={z} style={[styles.level, { transform: [{ scale: 1 / scaleAt(z, map) }] }]}>
           {tiles.map((tile) => (
-            <Tile key={tileKey(tile)} {...tile} tileSet={tileSet} />
+            <Tile key={tilePath(tile)} {...tile} tileSet={tileSet} />
           ))}
         </View>
       ))}

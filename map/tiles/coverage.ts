@@ -41,8 +41,6 @@ export function tilesIn(range: TileRange): TileAddress[] {
   return sortBy(tiles, (tile) => distance(tile, middle));
 }
 
-export const tileKey = ({ z, x, y }: TileAddress) => `${z}/${x}/${y}`;
-
 /** The tile of a coarser level that this one is part of. */
 export function ancestorOf({ z, x, y }: TileAddress, level: number): TileAddress {
   return { z: level, x: x >> (z - level), y: y >> (z - level) };

@@ -1,7 +1,7 @@
-import type { TileAddress } from '@/lib/geometry';
+import { tilePath, type TileAddress } from '@/lib/geometry';
 import type { PictureSource } from '@/lib/pictures';
 
-import { ancestorOf, tileKey, tilesIn, type TileRange } from './coverage';
+import { ancestorOf, tilesIn, type TileRange } from './coverage';
 
 /** A tile to mount. Without a URI it is parchment. */
 export interface ShownTile extends TileAddress {
@@ -35,11 +35,11 @@ export function createTileSet(pictures: PictureSource, onChange: (shown: ShownTi
   }
 
   function obtain(address: TileAddress): Tile {
-    const known = tiles.get(tileKey(address));
+    const known = tiles.get(tilePath(address));
     if (known) return known;
     const uri = pictures.peek(address);
     const tile: Tile = { address, uri, state: uri ? 'decoding' : 'loading' };
-    tiles.set(tileKey(address), tile);
+    tiles.set(tilePath(address), tile);
     if (!uri) load(tile);
     return tile;
   }
@@ -51,7 +51,7 @@ export function createTileSet(pictures: PictureSource, onChange: (shown: ShownTi
       return [parent, ...beneath(parent)];
     }
     for (let z = address.z - 1; z > 0; z--) {
-      const ancestor = tiles.get(tileKey(ancestorOf(address, z)));
+      const ancestor = tiles.get(tilePath(ancestorOf(address, z)));
       if (ancestor?.state === 'drawn') return [ancestor];
     }
     return [];
@@ -59,7 +59,7 @@ export function createTileSet(pictures: PictureSource, onChange: (shown: ShownTi
 
   function coversGap({ address, state }: Tile, level: number, kept: Set<Tile>): boolean {
     if (state !== 'drawn' || address.z <= level) return false;
-    const under = tiles.get(tileKey(ancestorOf(address, level)));
+    const under = tiles.get(tilePath(ancestorOf(address, level)));
     return under !== undefined && kept.has(under) && under.state !== 'drawn';
   }
 
@@ -77,7 +77,7 @@ export function createTileSet(pictures: PictureSource, onChange: (shown: ShownTi
     const shown = [...tiles.values()]
       .filter(({ uri, state, address }) => uri ?? (state === 'failed' && address.z === level))
       .map(({ address, uri }) => ({ ...address, uri }));
-    const summary = shown.map((tile) => tileKey(tile) + tile.uri).join();
+    const summary = shown.map((tile) => tilePath(tile) + tile.uri).join();
     if (summary !== published) onChange(shown);
     published = summary;
   }
@@ -92,13 +92,13 @@ export function createTileSet(pictures: PictureSource, onChange: (shown: ShownTi
       for (const tile of tiles.values()) if (tile.state === 'failed' && !tile.request) load(tile);
     },
     markDrawn(address: TileAddress) {
-      const tile = tiles.get(tileKey(address));
+      const tile = tiles.get(tilePath(address));
       if (tile?.state !== 'decoding') return;
       tile.state = 'drawn';
       refresh();
     },
     markBroken(address: TileAddress) {
-      const tile = tiles.get(tileKey(address));
+      const tile = tiles.get(tilePath(address));
       if (!tile) return;
       pictures.discard(address);
       Object.assign(tile, { uri: undefined, state: 'failed' });

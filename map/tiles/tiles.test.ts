@@ -1,4 +1,6 @@
-import { tileKey, tileRange, tilesIn } from './coverage';
+import { tilePath } from '@/lib/geometry';
+
+import { tileRange, tilesIn } from './coverage';
 import { createTileSet } from './tileSet';
 
 const square = { width: 8192, height: 8192, maxZoom: 5 };
@@ -6,7 +8,7 @@ const oblong = { width: 5632, height: 4352, maxZoom: 5 };
 
 describe('the tiles that a camera needs', () => {
   const needed = (map, x, y, zoom, pixelRatio = 1) =>
-    tilesIn(tileRange({ x, y, zoom }, { map, width: 320, height: 400 }, pixelRatio)).map(tileKey);
+    tilesIn(tileRange({ x, y, zoom }, { map, width: 320, height: 400 }, pixelRatio)).map(tilePath);
 
   it.each([
     ['the whole map', square, 4096, 4096, 0, '0/0/0'],
@@ -40,11 +42,11 @@ describe('a tile’s life', () => {
   function setUp(onDevice = []) {
     const requests = new Map();
     const pictures = {
-      peek: (address) => (onDevice.includes(tileKey(address)) ? 'file' : undefined),
+      peek: (address) => (onDevice.includes(tilePath(address)) ? 'file' : undefined),
       load: jest.fn(
         (address, signal) =>
           new Promise((resolve, reject) =>
-            requests.set(tileKey(address), { address, signal, resolve, reject }),
+            requests.set(tilePath(address), { address, signal, resolve, reject }),
           ),
       ),
       discard: jest.fn(),
@@ -56,10 +58,10 @@ describe('a tile’s life', () => {
       pictures,
       requests,
       view: (z, left, right = left) => set.show({ z, left, right, top: 0, bottom: 0 }),
-      asked: () => pictures.load.mock.calls.map(([address]) => tileKey(address)),
+      asked: () => pictures.load.mock.calls.map(([address]) => tilePath(address)),
       shown: () =>
         onChange.mock.lastCall[0]
-          .map((tile) => tileKey(tile) + (tile.uri ? '' : ' parchment'))
+          .map((tile) => tilePath(tile) + (tile.uri ? '' : ' parchment'))
           .sort(),
       fail: async (key) => requests.get(key).reject(new Error('Offline')),
       async draw(...keys) {

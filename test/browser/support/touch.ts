@@ -102,7 +102,7 @@ export async function pinch(page: Page, at: Point, fromGap: number, toGap: numbe
 const mapIn = (page: Page, testID: string) => page.getByTestId(testID).filter({ visible: true });
 
 /** Where the map's top left corner is in the page, and how many points a map pixel takes. */
-export function mapPlacement(page: Page, testID = 'map') {
+function mapPlacement(page: Page, testID = 'map') {
   return mapIn(page, testID)
     .getByTestId('world')
     .evaluate((world: HTMLElement) => {

@@ -31,7 +31,7 @@ function openingCamera(view: InitialView | undefined, stage: Stage): Camera {
  * Sets the camera up at the first layout and serves the map's handle. `pinRoom` is how far a pin
  * reaches from its point, which must be clear of the controls as well.
  */
-export function useCamera(ref: Ref<WorldMapHandle> | undefined, options: Options, pinRoom: Insets) {
+export function useRig(ref: Ref<WorldMapHandle> | undefined, options: Options, pinRoom: Insets) {
   const { extent: map, insets = NO_INSETS, initialView, zoomLimit = Infinity } = options;
   const reducedMotion = useReducedMotion();
   const onSettle = useStableCallback(options.onSettle);
