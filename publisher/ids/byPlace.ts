@@ -1,30 +1,16 @@
-import KDBush from 'kdbush';
-
-import type { Point } from '@/lib/geometry';
-
 import type { Frame, Locked, Traits } from './lock';
 import { exactly, type KeyOf, type Pairing } from './pairing';
-
-/** Rounding after a rescale moves a marker by up to this many pixels. */
-const SAME_SPOT = 2;
-
-export const placeOf = ({ at }: Traits): Point => at ?? { x: 0, y: 0 };
-
-export const gapBetween = (a: Point, b: Point) => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
-
-/** How far a marker with namesakes may move. Any further, and it is taken for another one. */
-export const longestNudge = ({ width, height }: Frame) =>
-  Math.max(100, width * 0.03, height * 0.03);
+import { finderOf, gapBetween, longestNudge, placeOf, SAME_SPOT } from './places';
 
 function pairWithin(radius: number, rows: Traits[], records: Locked[], { pair }: Pairing) {
-  const index = new KDBush(records.length);
-  for (const { x, y } of records.map(placeOf)) index.add(x, y);
-  index.finish();
-
+  const near = finderOf(records);
   const candidates = rows.flatMap((row) => {
     const place = placeOf(row);
-    const near = index.within(place.x, place.y, radius).flatMap((at) => records[at] ?? []);
-    return near.map((record) => ({ row, record, gap: gapBetween(place, placeOf(record)) }));
+    return near(place, radius).map((record) => ({
+      row,
+      record,
+      gap: gapBetween(place, placeOf(record)),
+    }));
   });
   for (const { row, record } of candidates.sort((a, b) => a.gap - b.gap)) pair(row, record);
 }
@@ -49,7 +35,8 @@ export function pairByPlace(pairing: Pairing, frame: Frame) {
   unique(same('name', 'within'));
   for (const keyOf of namesakes) nearest(keyOf, SAME_SPOT);
   for (const keyOf of namesakes) nearest(keyOf, nudge, ({ gone }) => !gone);
-  nearest(same('name', 'within'), nudge);
   // Renamed where it stands.
-  nearest(same('within'), SAME_SPOT, ({ gone }) => !gone);
+  for (const keyOf of [same('within', 'details'), same('within')]) {
+    nearest(keyOf, SAME_SPOT, ({ gone }) => !gone);
+  }
 }

@@ -17,10 +17,15 @@ import {
   type Mapping,
   type Transform,
 } from '../map/transform';
-import { gapBetween, longestNudge, placeOf } from './byPlace';
+import { anchored } from './anchors';
 import type { Frame, Traits } from './lock';
+import { findersOf, gapBetween, longestNudge, placeOf, SAME_SPOT } from './places';
 
 const SAMPLE_SIZE = 64;
+
+/** Nearly every guess is wrong, and this many markers are enough to show it. */
+const GLIMPSE = 10;
+const MOST_GUESSES = 300_000;
 
 const ascending = (values: number[]) => Float64Array.from(values).sort();
 
@@ -82,33 +87,51 @@ function declared(before: Frame, now: Frame): Transform[] {
   return [recalibrated, scaling(now.width / before.width, now.height / before.height)];
 }
 
+/** A few of the rows, from all across the map. */
+function sampleOf(rows: Traits[]) {
+  const spread = [...rows]
+    .sort((a, b) => placeOf(a).x - placeOf(b).x || placeOf(a).y - placeOf(b).y)
+    .filter((_, index) => index % Math.ceil(rows.length / SAMPLE_SIZE) === 0);
+  return uniqBy(spread, ({ at }) => JSON.stringify(at));
+}
+
 /** The transform that best carries the lock's markers on to today's. */
 export function findDrift(rows: Traits[], records: Traits[], before: Frame, now: Frame): Transform {
   const recordsNamed = groupBy(records, ({ name }) => name);
-  const known = rows
-    .filter(({ name }) => recordsNamed.has(name))
-    .sort((a, b) => placeOf(a).x - placeOf(b).x || placeOf(a).y - placeOf(b).y);
-  const spread = known.filter((_, index) => index % Math.ceil(known.length / SAMPLE_SIZE) === 0);
-  const sample = uniqBy(spread, ({ at }) => JSON.stringify(at));
+  const names = new Set(rows.map(({ name }) => name));
+  const sample = sampleOf(records.filter(({ name }) => names.has(name)));
+  const glimpse = sample.filter((_, index) => index % Math.ceil(sample.length / GLIMPSE) === 0);
+  const rowsNear = findersOf(rows);
   const reach = longestNudge(now);
 
-  /** How far each sampled row is from the nearest namesake, once those have been moved. */
-  const gapsUnder = (by: Transform) =>
-    sample.map((row) =>
-      (recordsNamed.get(row.name) ?? []).reduce((least, record) => {
-        const gap = gapBetween(placeOf(row), transform(by, placeOf(record)));
-        return gap < least ? gap : least;
-      }, reach),
+  /** How far a record is from the nearest namesake once it has been moved, up to a limit. */
+  function gapUnder(by: Transform, record: Traits, limit: number) {
+    const place = transform(by, placeOf(record));
+    return rowsNear(record.name)(place, limit).reduce(
+      (least, row) => Math.min(least, gapBetween(place, placeOf(row))),
+      limit,
     );
+  }
+  const hitsUnder = (by: Transform, among = sample, limit = SAME_SPOT * Math.max(1, by.x.scale)) =>
+    among.filter((record) => gapUnder(by, record, limit) < limit).length;
+  const isProven = (by: Transform) => hitsUnder(by) * 2 > sample.length;
+  const bestOf = (...candidates: Transform[]) =>
+    minBy(candidates, (by) => sumBy(sample, (one) => Math.log1p(gapUnder(by, one, reach)))) ??
+    IDENTITY;
 
-  const unmoved = gapsUnder(IDENTITY).filter((gap) => gap === 0);
-  if (unmoved.length * 2 > sample.length) return IDENTITY;
+  // What the source declares comes first: an even row of markers also fits when slid along itself.
+  let best = bestOf(IDENTITY, ...declared(before, now));
+  if (isProven(best)) return best;
 
-  const believable = fitted(rows, recordsNamed)
-    .filter(({ by }) => by.x.scale > 0 && by.y.scale > 0)
-    .filter(
-      ({ by, witnesses }) => gapsUnder(by).filter((gap) => gap < reach / 10).length >= witnesses,
-    );
-  const candidates = [IDENTITY, ...declared(before, now), ...believable.map(({ by }) => by)];
-  return minBy(candidates, (by) => sumBy(gapsUnder(by), Math.log1p)) ?? IDENTITY;
+  for (const { by, witnesses } of fitted(rows, recordsNamed)) {
+    const isUpright = by.x.scale > 0 && by.y.scale > 0;
+    if (isUpright && hitsUnder(by, sample, reach / 10) >= witnesses) best = bestOf(best, by);
+  }
+  let guesses = 0;
+  for (const by of anchored(rows, sample)) {
+    if (++guesses > MOST_GUESSES) break;
+    if (hitsUnder(by, glimpse) >= 3) best = bestOf(best, by);
+    if (best === by && isProven(by)) break;
+  }
+  return best;
 }

@@ -6,6 +6,7 @@ import fc from 'fast-check';
 import { folderOf, lines, write, type Files } from '@/test/support/source';
 
 import { check } from '../check';
+import { describeProblems, isError } from '../problems';
 import { publish } from '../publish';
 import { saveLock } from './lock';
 
@@ -14,7 +15,7 @@ function editions() {
   const source = folderOf();
   return async (files: Files) => {
     const { content, lock, problems } = await check(write(source, files));
-    expect(problems.filter(({ severity }) => severity === 'error')).toEqual([]);
+    if (problems.some(isError)) throw new Error(describeProblems(problems));
     await saveLock(source, lock);
     return content;
   };
@@ -94,12 +95,72 @@ describe("a marker's id", () => {
     expect((await edit([{ ...a, x: 125 }, c, d])).a).toBe(ids.a);
   });
 
-  test('does not slide along an even row that loses its first and gains a last', async () => {
-    const row = (...steps: number[]) => steps.map((n) => chest(`n${n}`, n * 500, n * 500));
+  test('does not pass from a marker removed earlier to a new one in the same area', async () => {
     const edit = markerEditions();
-    const { n1, ...ids } = await edit(row(1, 2, 3, 4));
-    const { n5, ...after } = await edit(row(2, 3, 4, 5));
-    expect([after, n5 === n1]).toEqual([ids, false]);
+    const ids = await edit(CHESTS);
+    await edit([a, b, c]);
+    expect((await edit([a, b, c, chest('e', 900, 6000)])).e).not.toBe(ids.d);
+  });
+
+  test.each([
+    ['its neighbour moves too', [{ ...a, x: 125 }, { ...b, x: 155 }, c, d]],
+    ['its neighbour goes', [{ ...a, x: 118 }, c, d]],
+    ['a namesake appears as close', [{ ...a, x: 80 }, b, c, d, chest('e', 100, 85)]],
+  ])('is asked for, and then kept, when it moves and %s', async (_, [moved, ...near]) => {
+    const far = chest('far', 5000, 5000);
+    const others = [...near, far];
+    const edit = markerEditions();
+    const ids = await edit([...CHESTS, far]);
+    await expect(edit([moved, ...others])).rejects.toThrow(
+      new RegExp(`markers.json, row \\d, column id: Cannot tell whether this is .*${ids.a}`),
+    );
+    const settled = await edit([{ ...moved, id: ids.a }, ...others]);
+    expect(settled.b ?? ids.b).toBe(ids.b);
+    expect(await edit([moved, ...others])).toEqual(settled);
+  });
+
+  test('is not replaced, with all the others, when the map has turned', async () => {
+    const edit = markerEditions();
+    await edit(CHESTS);
+    await expect(
+      edit(CHESTS.map((one) => ({ ...one, x: 8000 - one.y, y: one.x }))),
+    ).rejects.toThrow(/Most markers are not where the lock has them/);
+  });
+
+  test.each([1, 0.5])(
+    'does not slide along an even row that changes its ends, at scale %d',
+    async (scale) => {
+      const row = (gap: number, ...steps: number[]) =>
+        steps.map((n) => chest(`n${n}`, n * gap, n * gap));
+      const edit = markerEditions();
+      const { n1, ...ids } = await edit(row(500, 1, 2, 3, 4));
+      const { n5, ...after } = await edit(
+        row(500 * scale, 2, 3, 4, 5),
+        `map: { width: ${8192 * scale}, height: ${8192 * scale} }`,
+      );
+      expect([after, n5 === n1]).toEqual([ids, false]);
+    },
+  );
+
+  test('stays when a rescaled map loses its west and gains an east', async () => {
+    const all = Array.from({ length: 90 }, (_, n) =>
+      chest(`m${n}`, (n ** 3 * 131) % 7919, (n ** 2 * 977) % 7907),
+    );
+    const edit = markerEditions();
+    const before = await edit(all.filter(({ x }) => x < 6500));
+    const after = await edit(
+      all
+        .filter(({ x }) => x > 1500)
+        .map((one) => ({
+          ...one,
+          x: Math.round(one.x * 1.25 - 1800),
+          y: Math.round(one.y * 1.25),
+        })),
+      'map: { width: 8192, height: 10240 }',
+    );
+    const shared = Object.keys(before).filter((region) => region in after);
+    expect(shared.length).toBeGreaterThan(40);
+    expect(shared.map((region) => after[region])).toEqual(shared.map((region) => before[region]));
   });
 
   test('stays when the reference points change, even to the other way up', async () => {

@@ -6,11 +6,13 @@ import { describePlace, quote } from '../problems';
 import type { SourceTable } from '../tables/columns';
 import type { SourceRow } from '../tables/row';
 import { pairByName, pairByText } from './byName';
-import { pairByPlace, placeOf } from './byPlace';
+import { pairByPlace } from './byPlace';
+import { doubtsIn } from './doubts';
 import { findDrift } from './drift';
 import type { Frame, Lock, Locked, Traits } from './lock';
 import { makeIds } from './make';
 import { createPairing, exactly } from './pairing';
+import { placeOf } from './places';
 
 interface Unidentified extends Omit<Traits, 'details'> {
   row: SourceRow;
@@ -70,14 +72,24 @@ export function createIdentifier(stored: Lock, frame: Frame) {
   function recordsOf(table: SourceTable, rows: Traits[]): Locked[] {
     const records = stored.ids[table] ?? [];
     if (table !== 'markers' || !stored.frame) return records;
-    const drift = findDrift(rows, records, stored.frame, frame);
+    const drift = findDrift(
+      rows,
+      records.filter(({ gone }) => !gone),
+      stored.frame,
+      frame,
+    );
     return records.map((record) => ({ ...record, at: transform(drift, placeOf(record)) }));
   }
 
-  function recognise(table: SourceTable, rows: Traits[], records: Locked[]) {
+  function recognise(table: SourceTable, lacking: Map<Traits, Unidentified>, records: Locked[]) {
+    const rows = [...lacking.keys()];
     const pairing = createPairing(rows, records);
-    if (table === 'markers') pairByPlace(pairing, frame);
-    else if (table === 'objectives') pairByText(pairing);
+    if (table === 'markers') {
+      pairByPlace(pairing, frame);
+      for (const [one, doubt] of doubtsIn(pairing, rows, records, frame)) {
+        lacking.get(one)?.row.error('id', doubt);
+      }
+    } else if (table === 'objectives') pairByText(pairing);
     else pairByName(pairing);
     return Array.from(pairing.pairs, ([row, { id }]) => [row, id] as const);
   }
@@ -92,14 +104,22 @@ export function createIdentifier(stored: Lock, frame: Frame) {
       ({ id, within }) => !claimed.has(scoped(table, id, within)),
     );
 
-    const ids = new Map(recognise(table, traits, records));
+    const ids = new Map(recognise(table, lacking, records));
     const kept = new Set(ids.values());
     const fresh = traits.filter((one) => !ids.has(one));
     const taken = new Set(fresh.length > 0 ? [...rows, ...records].map(({ id }) => id) : []);
     for (const [one, id] of makeIds(fresh, taken)) ids.set(one, id);
     for (const [one, row] of lacking) row.id = ids.get(one) ?? '';
 
+    // An id that was written into its row to settle a doubt stays when that cell is lost again.
+    const locked = new Set(stored.ids[table]?.map(({ id, within }) => scoped(table, id, within)));
+    const settled = rows.filter(({ id, within }) => {
+      const key = scoped(table, id, within);
+      return claimed.has(key) && locked.has(key);
+    });
+
     lock.ids[table] = [
+      ...settled.map((row) => ({ id: row.id, ...traitsOf(row) })),
       ...Array.from(ids, ([one, id]) => ({ id, ...one })),
       ...records.filter(({ id }) => !kept.has(id)).map((record) => ({ ...record, gone: true })),
     ];
