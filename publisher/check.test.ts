@@ -147,6 +147,12 @@ describe('what is no source, or too large for the app, is refused', () => {
     await expect(check(folderOf({ 'notes.txt': '' }))).rejects.toThrow(/holds no tables/);
   });
 
+  test('only files that are not named after tables', async () => {
+    await expect(check(folderOf({ 'items.csv': 'name\nLog' }))).rejects.toThrow(
+      /items.csv: This is not named after a table.*holds no tables/s,
+    );
+  });
+
   test('a file past the limit, without reading it', async () => {
     const file = join(folderOf({ 'content.json': '' }), 'content.json');
     truncateSync(file, CONTENT_LIMITS.unpacked + 1);

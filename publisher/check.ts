@@ -11,7 +11,7 @@ import { createIdentifier } from './ids/identify';
 import { readLock, type Lock } from './ids/lock';
 import { openMap } from './map/open';
 import type { TileSet } from './map/tileSet';
-import { isError, Refusal, type Problem, type Report } from './problems';
+import { describeProblems, isError, Refusal, type Problem, type Report } from './problems';
 import { packBundle } from './site/bundle';
 import { manifestFor } from './site/manifest';
 import { findLayout } from './source/layout';
@@ -53,8 +53,9 @@ export async function check(source: string, options: SourceOptions = {}): Promis
   const settings = layout.settings ? readSettings(layout.root, layout.settings, report) : {};
   const { tables, game } = readTables(layout, settings, report);
   const hasMap = options.map ?? settings.map ?? layout.mapImage;
-  if (!hasMap && problems.length === 0 && Object.values(tables).every(({ rows }) => !rows[0])) {
-    throw new Refusal(`${source} holds no tables and no map. "wildmark init" starts a source.`);
+  if (!hasMap && !problems.some(isError) && Object.values(tables).every(({ rows }) => !rows[0])) {
+    const verdict = `${source} holds no tables and no map. "wildmark init" starts a source.`;
+    throw new Refusal(problems.length > 0 ? `${describeProblems(problems)}\n${verdict}` : verdict);
   }
 
   const projection = projectionOf(settings);
