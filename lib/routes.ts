@@ -55,7 +55,9 @@ export type Destination = {
     : { name: Name; params: ScreenParams[Name] };
 }[ScreenName];
 
-export type TabRouteName = `${TabName}Tab`;
+type TabRouteName = `${TabName}Tab`;
+
+export type TabParams = Record<TabRouteName, undefined>;
 
 export const tabRoute = (tab: TabName): TabRouteName => `${tab}Tab`;
 

@@ -1,4 +1,7 @@
-import { nanoid } from '@reduxjs/toolkit';
+import { lruMemoize, nanoid } from '@reduxjs/toolkit';
+
+import type { Catalog } from '@/lib/catalog';
+import { indexPlaces } from '@/lib/places/placeIndex';
 
 import { edit } from './edit';
 import { pinSchema, type Value } from './schema';
@@ -28,6 +31,12 @@ export const deletePin = (id: string) => edit((editor) => editor.set('pins', id,
 export const selectPins = tableSelector('pins', (pins): readonly OwnPin[] =>
   pins.map(([id, details]) => ({ ...details, id })),
 );
+
+const lastPlaceIndex = lruMemoize(indexPlaces<OwnPin>);
+
+/** What the map's search looks through: the game's markers and the player's pins. */
+export const selectPlaceIndex = (state: RootState, catalog: Catalog) =>
+  lastPlaceIndex(catalog, selectPins(state));
 
 /** A blank note deletes it. */
 export const setMarkerNote = (markerId: string, note: string) =>

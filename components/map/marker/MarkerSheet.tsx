@@ -29,7 +29,8 @@ export function MarkerSheet({ marker: selected, arrival: latest, overlays }: Pro
   const marker = useLastDefined(selected);
   const arrival = useLastDefined(latest);
   const [noting, setNoting] = useState<MarkerOverlay>();
-  if (!marker || !arrival) return null;
+  if (!marker || !arrival)
+    return <Sheet standby open={false} modal={false} title="" onClose={overlays.close} />;
 
   const { stack, walked = [] } = arrival;
   const category = catalog.markerCategory(marker.categoryId);
@@ -50,6 +51,7 @@ export function MarkerSheet({ marker: selected, arrival: latest, overlays }: Pro
   );
   return (
     <Sheet
+      standby
       open={Boolean(selected)}
       modal={false}
       maxCover={0.6}

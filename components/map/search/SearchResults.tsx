@@ -1,4 +1,3 @@
-import { lruMemoize } from '@reduxjs/toolkit';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { KeepTyping, NoMatches } from '@/components/lists/SearchNotes';
@@ -10,15 +9,12 @@ import { useOpen } from '@/hooks/useOpen';
 import { useAppSelector } from '@/hooks/useStore';
 import { countOf } from '@/lib/format';
 import { entryIndex } from '@/lib/database/browse';
-import { indexPlaces } from '@/lib/places/placeIndex';
 import type { MapRequest } from '@/lib/routes';
 import { parseQuery, type Query } from '@/lib/search';
-import { selectPins, type OwnPin } from '@/store/pins';
+import { selectPlaceIndex } from '@/store/pins';
 
 import { type OverlayActions } from '../useOverlays';
 import { NamesakesRow, OwnPinRow } from './PlaceRows';
-
-const lastIndex = lruMemoize(indexPlaces<OwnPin>);
 
 interface Props {
   text: string;
@@ -28,7 +24,8 @@ interface Props {
 
 export function SearchResults({ text, overlays, onAsk }: Props) {
   const query = parseQuery(text);
-  const places = lastIndex(useCatalog(), useAppSelector(selectPins)).find(query);
+  const catalog = useCatalog();
+  const places = useAppSelector((state) => selectPlaceIndex(state, catalog)).find(query);
   const marginBottom = Math.max(useTabBarCover(), useKeyboardHeight()) + space.sm;
   if (query.state === 'empty') return null;
   return (

@@ -5,21 +5,25 @@ import { Portal } from 'react-native-paper';
 import { useBackButton } from '../useBackButton';
 import { SheetFrame, type SheetProps } from './SheetFrame';
 
+interface Props extends SheetProps {
+  /** Keeps the empty frame mounted while closed, so that it rises without waiting for a layout. */
+  standby?: boolean;
+}
+
 /**
  * Every sheet in the app. It is as tall as its content, covers the tab bar, and steps aside while
- * another screen is in front. Its children are mounted only while it shows.
+ * another screen is in front. Its children are mounted only while it is open or sinking.
  */
-export function Sheet(props: SheetProps) {
+export function Sheet({ standby, ...props }: Props) {
   const inFront = useIsFocused();
-  const [showing, setShowing] = useState(false);
-  if (props.open && !showing) setShowing(true);
-  if (showing && !props.open && !inFront) setShowing(false);
+  const [filled, setFilled] = useState(false);
+  if (props.open && !filled) setFilled(true);
   useBackButton(props.open, props.onClose);
 
-  if (!showing || !inFront) return null;
+  if (!filled && !standby) return null;
   return (
     <Portal>
-      <SheetFrame {...props} onGone={() => setShowing(false)} />
+      <SheetFrame {...props} filled={filled} inFront={inFront} onSunk={() => setFilled(false)} />
     </Portal>
   );
 }

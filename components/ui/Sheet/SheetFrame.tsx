@@ -1,81 +1,82 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, duration, space } from '@/constants/metrics';
+import { outOfSight } from '@/platform/outOfSight';
 
-import { layout, useFootGap, useKeyboardHeight } from '../layout';
-import { Scrim, SheetGround, SheetHeader, sheetStyles, type SheetHeading } from './SheetParts';
+import { layout } from '../layout';
+import { SheetBody, type SheetBodyProps } from './SheetBody';
+import { Scrim, SheetGround } from './SheetParts';
 
-export interface SheetProps extends SheetHeading {
+export interface SheetProps extends SheetBodyProps {
   open: boolean;
-  children: ReactNode;
-  /** A change starts the content afresh, at its top, while the sheet stays up. */
-  contentKey?: string;
-  /** Stays in view under the scrolling content. */
-  footer?: ReactNode;
-  /** False leaves what lies behind usable. */
-  modal?: boolean;
-  /** False when the child is a `SheetList`, which scrolls by itself. */
-  scrolls?: boolean;
   /** False while a drag could throw away something typed. */
   draggable?: boolean;
-  /** The share of the screen's height that it may cover. */
-  maxCover?: number;
-  onHeight?: (height: number) => void;
+}
+
+interface Props extends SheetProps {
+  filled: boolean;
+  inFront: boolean;
+  onSunk: () => void;
 }
 
 const DRAG_SLOP: [number, number] = [-space.sm, space.sm];
 const GLIDE = { duration: duration.normal, easing: Easing.out(Easing.cubic) };
+/** It sets off for this height, and changes course once its content has been measured. */
+const LIKELY_HEIGHT = 300;
 
 export function SheetFrame({
   open,
-  children,
-  contentKey,
-  footer,
+  filled,
+  inFront,
+  onSunk,
   modal = true,
-  scrolls = true,
   draggable = true,
-  maxCover = 0.88,
   onHeight,
-  onGone,
-  ...heading
-}: SheetProps & { onGone: () => void }) {
+  ...body
+}: Props) {
   const sheet = useRef<BottomSheet>(null);
   const rise = useSharedValue(-1);
-  const [height, setHeight] = useState<number>();
+  const [height, setHeight] = useState(LIKELY_HEIGHT);
+  const [firstIndex] = useState(open ? 0 : -1);
   const screen = useSafeAreaFrame();
   const { top } = useSafeAreaInsets();
-  const keyboard = useKeyboardHeight();
-  const footGap = useFootGap();
-  const maxHeight = Math.min(screen.height * maxCover, screen.height - top - keyboard - space.sm);
+  const inSight = filled && inFront;
+
+  useEffect(() => {
+    if (open) sheet.current?.snapToIndex(0);
+  }, [open, height]);
 
   // A timer, as gorhom reports nothing for a sheet that is closed before it has risen.
-  const leave = useEffectEvent(onGone);
+  const sunk = useEffectEvent(onSunk);
   useEffect(() => {
-    if (open) {
-      sheet.current?.snapToIndex(0);
-      return;
-    }
+    if (open || !filled) return;
     Keyboard.dismiss();
     sheet.current?.close();
-    const timer = setTimeout(() => leave(), GLIDE.duration);
+    const timer = setTimeout(() => sunk(), GLIDE.duration);
     return () => clearTimeout(timer);
-  }, [open]);
+  }, [open, filled]);
 
   return (
     <View
-      accessibilityViewIsModal={modal}
-      style={[StyleSheet.absoluteFill, open ? layout.seeThrough : styles.leaving]}
+      aria-hidden={!inSight}
+      accessibilityViewIsModal={modal && inSight}
+      style={[
+        StyleSheet.absoluteFill,
+        open && inFront ? layout.seeThrough : styles.untouchable,
+        !inSight && [styles.unseen, outOfSight],
+      ]}
     >
-      {modal && <Scrim rise={rise} onPress={open ? heading.onClose : undefined} />}
+      {modal && <Scrim rise={rise} onPress={open ? body.onClose : undefined} />}
       <BottomSheet
         ref={sheet}
+        index={firstIndex}
         // It is sized here, since gorhom's own sizing leaves out a fixed header and footer.
         enableDynamicSizing={false}
-        snapPoints={[height ?? 1]}
+        snapPoints={[height]}
         animatedIndex={rise}
         animationConfigs={GLIDE}
         topInset={top}
@@ -83,7 +84,7 @@ export function SheetFrame({
         activeOffsetY={DRAG_SLOP}
         failOffsetX={DRAG_SLOP}
         enablePanDownToClose={draggable}
-        onClose={() => open && heading.onClose()}
+        onClose={() => open && body.onClose()}
         keyboardBlurBehavior="restore"
         handleComponent={null}
         backgroundComponent={SheetGround}
@@ -95,48 +96,22 @@ export function SheetFrame({
         accessibilityLabel={null}
         style={{ marginHorizontal: Math.max(0, (screen.width - COLUMN_WIDTH) / 2) }}
       >
-        <View
-          role="dialog"
-          aria-label={heading.title}
-          aria-modal={modal}
-          // Or a phone would flatten it away, and VoiceOver's escape gesture with it.
-          collapsable={false}
-          onAccessibilityEscape={heading.onClose}
-          onLayout={({ nativeEvent }) => {
-            const measured = Math.ceil(nativeEvent.layout.height);
-            setHeight(measured || undefined);
-            onHeight?.(measured);
-          }}
-          style={[styles.body, { maxHeight, paddingBottom: footGap }]}
-        >
-          <SheetHeader {...heading} />
-          {scrolls ? (
-            <BottomSheetScrollView
-              key={contentKey}
-              keyboardShouldPersistTaps="handled"
-              style={sheetStyles.scroller}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </BottomSheetScrollView>
-          ) : (
-            children
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
+        {filled && (
+          <SheetBody
+            {...body}
+            modal={modal}
+            onHeight={(measured) => {
+              setHeight(measured || LIKELY_HEIGHT);
+              onHeight?.(measured);
+            }}
+          />
+        )}
       </BottomSheet>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  leaving: { pointerEvents: 'none' },
-  body: { position: 'absolute', top: 0, left: 0, right: 0 },
-  content: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.sm },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.xl,
-    paddingTop: space.sm,
-    paddingBottom: space.xs,
-  },
+  untouchable: { pointerEvents: 'none' },
+  unseen: { opacity: 0 },
 });

@@ -1,0 +1,79 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space } from '@/constants/metrics';
+
+import { useFootGap, useKeyboardHeight } from '../layout';
+import { SheetHeader, sheetStyles, type SheetHeading } from './SheetParts';
+
+export interface SheetBodyProps extends SheetHeading {
+  children?: ReactNode;
+  /** A change starts the content afresh, at its top, while the sheet stays up. */
+  contentKey?: string;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+  /** False leaves what lies behind usable. */
+  modal?: boolean;
+  /** False when the child is a `SheetList`, which scrolls by itself. */
+  scrolls?: boolean;
+  /** The share of the screen's height that it may cover. */
+  maxCover?: number;
+  onHeight?: (height: number) => void;
+}
+
+export function SheetBody({
+  children,
+  contentKey,
+  footer,
+  modal,
+  scrolls = true,
+  maxCover = 0.88,
+  onHeight,
+  ...heading
+}: SheetBodyProps) {
+  const screen = useSafeAreaFrame();
+  const { top } = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
+  const footGap = useFootGap();
+  const maxHeight = Math.min(screen.height * maxCover, screen.height - top - keyboard - space.sm);
+  return (
+    <View
+      role="dialog"
+      aria-label={heading.title}
+      aria-modal={modal}
+      // Or a phone would flatten it away, and VoiceOver's escape gesture with it.
+      collapsable={false}
+      onAccessibilityEscape={heading.onClose}
+      onLayout={({ nativeEvent }) => onHeight?.(Math.ceil(nativeEvent.layout.height))}
+      style={[styles.body, { maxHeight, paddingBottom: footGap }]}
+    >
+      <SheetHeader {...heading} />
+      {scrolls ? (
+        <BottomSheetScrollView
+          key={contentKey}
+          keyboardShouldPersistTaps="handled"
+          style={sheetStyles.scroller}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </BottomSheetScrollView>
+      ) : (
+        children
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { position: 'absolute', top: 0, left: 0, right: 0 },
+  content: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.sm },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+  },
+});

@@ -1,0 +1,28 @@
+const LULL_MS = 900;
+const BREATH_MS = 40;
+
+/** Runs chores one at a time, once nothing has happened for a moment. */
+export function createLullQueue() {
+  let waiting: (() => unknown)[] = [];
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const hold = () => clearTimeout(timer);
+  function runAfter(delay: number) {
+    hold();
+    if (waiting.length === 0) return;
+    timer = setTimeout(() => {
+      waiting.shift()?.();
+      runAfter(BREATH_MS);
+    }, delay);
+  }
+
+  return {
+    /** Replaces whatever was still waiting. */
+    start(chores: typeof waiting) {
+      waiting = chores;
+      runAfter(LULL_MS);
+    },
+    hold,
+    release: () => runAfter(LULL_MS),
+  };
+}
