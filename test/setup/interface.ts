@@ -35,3 +35,6 @@ jest.mock('expo-linking', () => ({
 
 // Jest's views have no native handles.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+// It acts on a timer, which would make a test depend on its own speed. The browser tests keep it.
+jest.mock('@/app/navigation/WarmUp', () => ({ WarmUp: ({ children }) => children }));
