@@ -8,6 +8,20 @@ import { startHost, type Host } from '@/test/support/host';
 /** Said by the browser or by Playwright, not by the app. */
 const NOT_OURS = /Failed to load resource|Service Worker registration blocked/;
 
+/**
+ * Playwright would scroll a rising sheet into view, and the tap would then miss as the sheet moves
+ * on. One that a test holds halfway is waited for only so long.
+ */
+const sheetsAtRest = (page: Page) =>
+  page.evaluate(async () => {
+    const isMoving = (sheet: Element) =>
+      Math.abs(sheet.getBoundingClientRect().bottom - innerHeight) > 1;
+    for (let frame = 0; frame < 60; frame++) {
+      if (![...document.querySelectorAll('[role=dialog]')].some(isMoving)) return;
+      await new Promise(requestAnimationFrame);
+    }
+  });
+
 function drive(page: Page, host: Host) {
   const named = (role: Parameters<Page['getByRole']>[0]) => (name: string | RegExp) =>
     page.getByRole(role, { name, exact: true });
@@ -57,6 +71,8 @@ export const test = base.extend<{ host: Host; app: App }>({
       const serious = ['error', 'warning'].includes(message.type());
       if (serious && !NOT_OURS.test(message.text())) complaints.push(message.text());
     });
+    const sheet = page.locator('[role=dialog]').first();
+    await page.addLocatorHandler(sheet, () => sheetsAtRest(page), { noWaitAfter: true });
     await provide(drive(page, host));
     expect(complaints).toEqual([]);
   },
