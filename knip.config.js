@@ -13,6 +13,8 @@ module.exports = {
   ignoreDependencies: [
     // Leaflet's page gets it as a script tag.
     'leaflet.markercluster',
+    // expo-font imports it without listing it.
+    'expo-asset',
     // Knip assumes that every Expo app has it.
     'expo-updates',
   ],
