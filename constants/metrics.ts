@@ -24,9 +24,11 @@ export const TOUCH_TARGET = 44;
 /** Search fields and the round buttons beside them. */
 export const CONTROL_HEIGHT = 48;
 export const BUTTON_HEIGHT = 56;
-export const TAB_BAR = { height: 62, disc: 52, rise: 18, widest: 480 } as const;
+export const TAB_BAR = { height: 62, disc: 52, rise: 18 } as const;
 /** In a wide window, everything but the map keeps to a column this wide. */
 export const COLUMN_WIDTH = 640;
+/** The widest that the tab bar, a toast or the map's search gets. */
+export const FLOATING_WIDTH = 480;
 /** Below this window width, rows of controls tighten up. */
 export const NARROW_WIDTH = 360;
 

@@ -22,6 +22,7 @@ describe.each(['light', 'dark'] as const)('the %s theme', (scheme) => {
     expect([
       ...unreadable([text, muted, ...signals], [card, raised, ...backdrop]),
       ...signals.flatMap((signal) => unreadable([text, muted, signal], [washOf(signal)])),
+      ...unreadable([text, muted, accent], [colours.sun]),
       ...unreadable([colours.onAccent], colours.accentFill),
       ...unreadable([colours.ink, colours.fadedInk, accent], [colours.parchment]),
     ]).toEqual([]);

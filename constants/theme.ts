@@ -1,6 +1,6 @@
 import type { AccentName } from '@/lib/appearance';
 
-import { wash, WHITE, withAlpha } from './colour';
+import { CONTRAST, readableOn, wash, WHITE, withAlpha } from './colour';
 
 export type Scheme = 'light' | 'dark';
 
@@ -79,15 +79,19 @@ export function buildTheme(scheme: Scheme, accentName: AccentName) {
   const accentWash = wash(glow, ground.card);
   return {
     scheme,
+    accentName,
     /** The faint ground on a card for text or an icon of this colour. */
     washOf: (colour: string) => (colour === accent.text ? accentWash : wash(colour, ground.card)),
+    /** A colour from the content, for an icon or a bar. On a dark ground it needs more lift. */
+    graphicOf: (colour: string, on: string = ground.card) =>
+      readableOn(colour, on, scheme === 'light' ? CONTRAST.graphic : CONTRAST.text),
     colours: {
       ...ground,
       accent: accent.text,
       accentFill: accent.fill,
       accentWash,
-      /** The disc in every screen's corner. */
-      sun: withAlpha(glow, 0.1),
+      /** The disc in every screen's corner. Opaque, as a cool accent over cream turns grey. */
+      sun: wash(glow, scheme === 'light' ? WHITE : ground.backdrop[0], 0.15),
       /** Pills that float over the map or a list. */
       glass: withAlpha(ground.card, 0.97),
       scrim: withAlpha(grounds.dark.shade, scheme === 'light' ? 0.35 : 0.55),

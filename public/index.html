@@ -31,6 +31,10 @@
       #root {
         display: flex;
       }
+      /* A sheet takes the focus only to pass it on to its controls. */
+      [role='dialog'] {
+        outline: none;
+      }
       /* The splash, until the app's code has loaded. */
       #root:empty {
         background: url('/icon-192.png') center / 96px no-repeat;

@@ -36,7 +36,7 @@ export function FoundScreen({ id }: { id: string }) {
         </FoundSummary>
         {missing > 0 && (
           <Button
-            icon="map"
+            icon="map-outline"
             label="Show missing on map"
             onPress={() => open({ name: 'Map', params: { missing: id } })}
           />

@@ -18,13 +18,16 @@ import { useMapFocus } from '@/hooks/useMapFocus';
 export function MapScreen() {
   const { request, ask, goBack, underAnotherMap } = useMapRoute();
   const focus = useMapFocus(request);
+  // "Next steps" has a chip of its own, which names it and clears it.
+  const namedFocus = request.steps ? undefined : focus;
   const controls = useControlInsets({
-    focusBar: Boolean(focus),
+    focusBar: Boolean(namedFocus),
     tray: Boolean(request.plan ?? request.steps),
   });
   const { map, overlay, marker, ownPin, insets, overlays } = useOverlays(request, controls);
   const view = useRequestedView(map, request, focus?.ownPins ?? focus?.markers ?? [], controls);
   const moving = overlay?.kind === 'ownPin' && overlay.mode === 'move' ? overlay : undefined;
+  const selectedId = (marker ?? ownPin)?.id;
   const touches = useMapTouches(overlays, moving);
 
   return (
@@ -36,7 +39,7 @@ export function MapScreen() {
           firstView={view.firstView}
           focused={focus?.markers}
           ownPinsFocused={request.pins}
-          selectedId={(marker ?? ownPin)?.id}
+          selectedId={selectedId}
           bare={Boolean(moving)}
           onSettle={(camera) => {
             overlays.land();
@@ -46,8 +49,8 @@ export function MapScreen() {
         />
       )}
       <SideButtons map={map} bottom={controls.bottom} onDropPin={touches.onLongPress} />
-      {request.plan && <GatherTray onGo={overlays.flyToNearest} />}
-      {request.steps && <StepsTray onGo={overlays.flyToNearest} />}
+      {request.plan && !moving && <GatherTray onGo={overlays.flyToNearest} />}
+      {request.steps && !moving && <StepsTray onGo={overlays.flyToNearest} />}
       <TopControls
         searching={overlay?.kind === 'search'}
         moving={moving}
@@ -56,7 +59,9 @@ export function MapScreen() {
         onAsk={ask}
         onBack={goBack}
       >
-        {focus && <FocusBar focus={focus} request={request} onClear={() => ask({})} />}
+        {namedFocus && !selectedId && (
+          <FocusBar focus={namedFocus} request={request} onClear={() => ask({})} />
+        )}
       </TopControls>
       <MapSheets overlay={overlay} marker={marker} ownPin={ownPin} overlays={overlays} />
     </View>

@@ -24,7 +24,7 @@ export function NoteScreen({ id }: { id: string }) {
       >
         {/* A long note leaves "Show on map" far below. */}
         {showOnMap && (
-          <RoundButton icon="location" tone="accent" label="Locate this note" onPress={showOnMap} />
+          <RoundButton icon="location-outline" label="Locate this note" onPress={showOnMap} />
         )}
       </ScreenHeader>
       <ScreenScroll>

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, EmptyState, ScreenList, Text, useTheme, Well } from '@/components/ui';
@@ -9,21 +10,25 @@ import { countOf, formatCount } from '@/lib/format';
 
 type OnPick = (categoryId: string) => void;
 
+/** A tile has room for a word such as "Consumables", at any text size. */
+const LONG_WORD = 108;
+
 export function CategoryGrid({ onPick }: { onPick: OnPick }) {
   const catalog = useCatalog();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const columns = Math.floor(Math.min(width, COLUMN_WIDTH) / (LONG_WORD * fontScale + space.wider));
   return (
     <View style={styles.grid}>
       <ScreenList
         data={catalog.entryCategories()}
-        numColumns={width < COLUMN_WIDTH ? 2 : 3}
+        numColumns={clamp(columns, 1, 3)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <CategoryTile category={item} onPick={onPick} />}
         ListEmptyComponent={
           <EmptyState
             glyph="bookshelf"
             title="No entries yet"
-            detail="This game data has none. Check for a content update in Saved."
+            detail="The game data has none. You can check for an update on the Saved tab."
           />
         }
       />

@@ -7,7 +7,7 @@ import { useCatalog } from '@/hooks/useCatalog';
 import { useFoundAt, useFoundCount } from '@/hooks/useFound';
 import { useOpen } from '@/hooks/useOpen';
 import { byRegion } from '@/lib/database/relations';
-import { countOf, formatCount } from '@/lib/format';
+import { countOf, formatShare } from '@/lib/format';
 import type { Marker } from '@/lib/schema';
 
 import { TitledCard } from './TitledCard';
@@ -29,7 +29,7 @@ function Places({ entryId, markers }: PlacesProps) {
   const { colours } = useTheme();
   const open = useOpen();
   const { found, total } = useFoundCount(markers);
-  const count = `${formatCount(found)}/${formatCount(total)} found`;
+  const count = `${formatShare(found, total)} found`;
   return (
     <TitledCard
       title="Found at"
@@ -50,7 +50,7 @@ function Places({ entryId, markers }: PlacesProps) {
       <Button
         compact
         kind="tinted"
-        icon="location-outline"
+        icon="map-outline"
         label="Show on map"
         onPress={() => open({ name: 'Map', params: { entry: entryId } })}
         style={styles.spaced}
@@ -85,11 +85,11 @@ function RegionRow({ entryId, region, markers }: PlacesProps & { region: string 
     <Row
       leading={markers[0] && <MarkerWell marker={markers[0]} />}
       title={region || 'Across the map'}
-      detail={countOf(markers.length, 'spot')}
+      detail={countOf(markers.length, 'place')}
       trailing={
         total > 0 && (
-          <Text variant="figure" tone={found === total ? 'done' : 'muted'}>
-            {formatCount(found)}/{formatCount(total)}
+          <Text variant="figure" tone={found === total ? 'done' : 'muted'} style={styles.share}>
+            {formatShare(found, total)}
           </Text>
         )
       }
@@ -99,5 +99,6 @@ function RegionRow({ entryId, region, markers }: PlacesProps & { region: string 
 }
 
 const styles = StyleSheet.create({
+  share: { flexShrink: 0 },
   spaced: { marginVertical: space.xs },
 });

@@ -1,27 +1,17 @@
 import { View } from 'react-native';
 
+import { FoundToggle } from '@/components/map/marker/FoundToggle';
 import { Button, layout } from '@/components/ui';
+import { useCatalog } from '@/hooks/useCatalog';
+import { collectibleOf } from '@/lib/lore';
 import type { LoreNote } from '@/lib/schema';
 
-import { useNoteMark } from './useNoteMark';
-
 export function NotePlace({ note, onShow }: { note: LoreNote; onShow: () => void }) {
-  const mark = useNoteMark(note);
+  const marker = collectibleOf(useCatalog(), note);
   return (
     <View style={layout.wrap}>
-      {mark && (
-        <Button
-          role="checkbox"
-          aria-checked={mark.found}
-          kind="outlined"
-          tone={mark.found ? 'done' : undefined}
-          icon={mark.found ? 'checkmark-circle' : 'ellipse-outline'}
-          label="Found"
-          onPress={mark.toggle}
-          style={layout.grow}
-        />
-      )}
-      <Button icon="location" label="Show on map" onPress={onShow} style={layout.grow} />
+      {marker && <FoundToggle markerId={marker.id} />}
+      <Button icon="map-outline" label="Show on map" onPress={onShow} style={layout.grow} />
     </View>
   );
 }

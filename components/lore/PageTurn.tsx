@@ -28,7 +28,7 @@ function Turn({ way, note }: { way: 'Previous' | 'Next'; note: LoreNote }) {
           {way}
         </Text>
       </View>
-      <Text variant="label" numberOfLines={2} style={[styles.title, onward && styles.right]}>
+      <Text variant="label" numberOfLines={2} style={styles.title}>
         {note.title}
       </Text>
     </Card>
@@ -39,7 +39,6 @@ const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: space.sm },
   turn: { gap: space.hair, paddingVertical: space.md },
   way: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  mirrored: { flexDirection: 'row-reverse' },
+  mirrored: { flexDirection: 'row-reverse', alignSelf: 'flex-start' },
   title: { fontFamily: face.loreBold },
-  right: { textAlign: 'right' },
 });

@@ -24,7 +24,7 @@ export function EmptyPlan() {
         title="What will you make next?"
         detail="One list of all that you are missing, from a single axe to a whole armour set."
       >
-        <Button icon="search" label="Browse the database" onPress={browse} />
+        <Button icon="search" label="Browse the Database" onPress={browse} />
       </EmptyState>
       <Card>
         {STEPS.map(([glyph, title, detail]) => (

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { NumberField, RoundButton, Text, useToast } from '@/components/ui';
+import { NumberField, RoundButton, useToast } from '@/components/ui';
 import { space } from '@/constants/metrics';
 import { useAppDispatch } from '@/hooks/useStore';
 import { MOST_TYPED } from '@/lib/crafting/amounts';
@@ -29,9 +29,6 @@ export function GoalRow({ entryId, entry, name, needed, owned, onPick }: Props) 
         detail={owned > 0 && `You have ${formatCount(owned)}`}
         onPress={() => onPick(entryId)}
       >
-        <Text aria-hidden variant="strong" tone="muted" style={styles.times}>
-          ×
-        </Text>
         <NumberField
           key={entryId}
           label={`${name} to make`}
@@ -55,6 +52,5 @@ export function GoalRow({ entryId, entry, name, needed, owned, onPick }: Props) 
 }
 
 const styles = StyleSheet.create({
-  times: { marginHorizontal: -space.xs },
   remove: { marginHorizontal: -space.sm },
 });

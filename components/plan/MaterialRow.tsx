@@ -20,7 +20,7 @@ export function MaterialRow({ entryId, entry, name, needed, owned, short, onPick
       <Text testID="amount" variant="figure" tone={short > 0 ? 'accent' : 'done'}>
         {formatAmount(short)}
       </Text>
-      {unmapped ? ' missing · not on the map' : ' missing'}
+      {unmapped ? ' missing · no known source' : ' missing'}
     </Text>
   );
   return (

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { layout, useFootGap, useSurface } from '@/components/ui';
-import { corner, space, TAB_BAR } from '@/constants/metrics';
+import { corner, FLOATING_WIDTH, space, TAB_BAR } from '@/constants/metrics';
 import { tabRoute, TABS, type TabName } from '@/lib/routes';
 
 import { ActiveDisc } from './ActiveDisc';
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   dock: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center' },
   bar: {
     width: '100%',
-    maxWidth: TAB_BAR.widest,
+    maxWidth: FLOATING_WIDTH,
     height: TAB_BAR.height,
     paddingHorizontal: space.xs,
     borderRadius: corner.pill,

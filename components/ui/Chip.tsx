@@ -8,6 +8,7 @@ import { AccentFill } from './AccentFill';
 import { Icon, type IconName } from './Icon';
 import { useSurface, type Surface } from './surfaces';
 import { Text } from './Text';
+import { useTheme } from './ThemeProvider';
 
 interface Props {
   label: string;
@@ -44,6 +45,7 @@ export function Chip({
   surface = 'card',
   ...rest
 }: Props) {
+  const { colours } = useTheme();
   const ground = useSurface(surface);
   const accented = filled ?? checked;
   const tone = accented ? 'onAccent' : struck ? 'muted' : 'text';
@@ -71,7 +73,11 @@ export function Chip({
             {label}
           </Text>
           {count !== undefined && (
-            <Text variant="figure" tone={accented ? tone : 'muted'}>
+            <Text
+              variant="figure"
+              tone={accented ? 'accent' : 'muted'}
+              style={[styles.count, { backgroundColor: accented ? colours.card : colours.raised }]}
+            >
               {count}
             </Text>
           )}
@@ -128,6 +134,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.pill,
   },
   label: { flexShrink: 1 },
+  count: { flexShrink: 0, paddingHorizontal: space.xs + space.hair, borderRadius: corner.pill },
   struck: { textDecorationLine: 'line-through' },
   scroller: { flexGrow: 0, flexShrink: 0 },
   line: {

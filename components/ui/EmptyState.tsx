@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/constants/metrics';
+import { NARROW_WIDTH, space } from '@/constants/metrics';
 
+import { Card } from './Card';
+import { useIsNarrow } from './layout';
 import { Text } from './Text';
 import { Well } from './Well';
 
@@ -18,9 +20,11 @@ interface Props {
 }
 
 export function EmptyState({ glyph, title, detail, compact, children }: Props) {
+  const narrow = useIsNarrow();
   return (
-    <View style={[styles.state, compact && styles.compact]}>
-      <Well glyph={glyph} size={compact ? 'lg' : 'xl'} />
+    // On a card, since the backdrop would swallow the washes of its icon and its button.
+    <Card surface={compact ? 'bare' : 'card'} style={[styles.state, compact && styles.compact]}>
+      <Well glyph={glyph} size={compact || narrow ? 'lg' : 'xl'} />
       <View style={styles.words}>
         <Text variant={compact ? 'label' : 'heading'} centred>
           {title}
@@ -31,8 +35,8 @@ export function EmptyState({ glyph, title, detail, compact, children }: Props) {
           </Text>
         )}
       </View>
-      {children}
-    </View>
+      {children ? <View style={styles.next}>{children}</View> : null}
+    </Card>
   );
 }
 
@@ -40,9 +44,9 @@ const styles = StyleSheet.create({
   state: {
     alignItems: 'center',
     gap: space.lg,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.wide,
+    padding: space.xxl,
   },
-  compact: { gap: space.md, paddingVertical: space.lg },
+  compact: { gap: space.md, padding: space.lg },
   words: { alignSelf: 'stretch', gap: space.xs },
+  next: { width: '100%', maxWidth: NARROW_WIDTH },
 });

@@ -22,7 +22,7 @@ interface Props {
 
 /** Shares of a total, laid end to end clockwise from twelve o'clock. */
 export function Ring({ arcs, total, side, thickness, rounded, children }: Props) {
-  const { colours } = useTheme();
+  const { colours, graphicOf } = useTheme();
   const radius = (side - thickness) / 2;
   const length = 2 * Math.PI * radius;
   const halfTurn = (drop: number) => `a${radius} ${radius} 0 0 1 0 ${drop}`;
@@ -34,7 +34,7 @@ export function Ring({ arcs, total, side, thickness, rounded, children }: Props)
     <Path
       key={index}
       d={circle}
-      stroke={colour}
+      stroke={graphicOf(colour)}
       strokeLinecap={rounded ? 'round' : 'butt'}
       strokeDasharray={[(length * sumBy(filled.slice(0, index + 1), 'amount')) / total, length]}
     />

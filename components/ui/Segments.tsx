@@ -43,10 +43,8 @@ export function Segments<Value>({
             <>
               {chosen && <AccentFill style={styles.chosen} />}
               <Text
-                variant={narrow ? 'figure' : 'control'}
+                variant={narrow ? 'smallControl' : 'control'}
                 tone={chosen ? 'onAccent' : 'muted'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
               >
                 {option.label}
               </Text>
@@ -59,7 +57,13 @@ export function Segments<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', paddingHorizontal: space.xs, borderRadius: corner.pill },
+  // Large text takes a second line, so that no choice is cut short.
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: space.xs,
+    borderRadius: corner.sheet,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
@@ -67,7 +71,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.hair,
+    paddingHorizontal: space.xs,
     borderRadius: corner.pill,
   },
   chosen: { top: space.xs, bottom: space.xs },

@@ -48,3 +48,9 @@ export function ThemeProvider({ scheme, accent, children }: Props) {
     </ThemeContext>
   );
 }
+
+/** Its children take the dark theme, whichever the player has chosen. */
+export function AlwaysDark({ children }: { children: ReactNode }) {
+  const { accentName } = useTheme();
+  return <ThemeContext value={buildTheme('dark', accentName)}>{children}</ThemeContext>;
+}

@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function Track({ done, total, colour, label, style }: Props) {
-  const { colours } = useTheme();
+  const { colours, graphicOf } = useTheme();
   const glide = useMotion('width');
   const percent = total > 0 ? Math.min(100, (100 * done) / total) : 0;
   const meaning = label
@@ -34,7 +34,7 @@ export function Track({ done, total, colour, label, style }: Props) {
       <Animated.View
         style={[
           styles.fill,
-          { width: `${percent}%`, backgroundColor: colour ?? colours.accentFill[0] },
+          { width: `${percent}%`, backgroundColor: graphicOf(colour ?? colours.accentFill[0]) },
           glide,
         ]}
       />

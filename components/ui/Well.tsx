@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CONTRAST, readableOn, wash } from '@/constants/colour';
+import { wash } from '@/constants/colour';
 import { wellSize } from '@/constants/metrics';
 
 import { Glyph } from './Glyph';
@@ -20,13 +20,11 @@ interface Props {
 
 /** An icon or a small picture on a wash of its hue. */
 export function Well({ glyph, colour, imageKey, size = 'md' }: Props) {
-  const { colours, scheme, washOf } = useTheme();
+  const { colours, scheme, washOf, graphicOf } = useTheme();
   const side = wellSize[size];
   const hue = colour ?? colours.accent;
   const ground = scheme === 'dark' ? wash(hue, colours.card, 0.22) : washOf(hue);
-  const icon = (
-    <Glyph name={glyph} size={side * 0.58} colour={readableOn(hue, ground, CONTRAST.graphic)} />
-  );
+  const icon = <Glyph name={glyph} size={side * 0.58} colour={graphicOf(hue, ground)} />;
   return (
     <View
       aria-hidden

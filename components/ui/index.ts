@@ -33,7 +33,7 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { ThemeProvider, useTheme } from './ThemeProvider';
 export { Tick } from './Tick';
-export { ToastProvider, useToast } from './Toast';
+export { ToastProvider, useToast, useToastClearance } from './Toast/ToastProvider';
 export { Track } from './Track';
 export { useBackButton } from './useBackButton';
 export { useLastDefined } from './useLastDefined';

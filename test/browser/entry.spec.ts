@@ -93,7 +93,7 @@ test('the Map shows where to gather, creatures included, and where an entry is f
   await app.button('Back').tap();
 
   await app.testId('rollup-iron-ore').tap();
-  await expect(app.text('0/3 found')).toBeVisible();
+  await expect(app.text('0 of 3 found')).toBeVisible();
   await app.button('Show on map').tap();
   await expect(ring('vein-3')).toBeVisible();
   await expect(ring('den')).toBeHidden();
@@ -131,7 +131,7 @@ test('2,000 uses and 5,000 markers open as a few rows, with the rest in reach', 
 }) => {
   host.publish(timberland());
   await app.open('/entry/log');
-  await expect(app.text('0/5,001 found')).toBeVisible();
+  await expect(app.text('0 of 5,001 found')).toBeVisible();
   await expect(app.button(/^(Plank|Stool|Wood) /)).toHaveCount(10);
   await app.button('Show all 2,001').tap();
   await app.sheet('Used in').getByRole('button', { name: 'Stool 1040' }).tap();

@@ -119,8 +119,8 @@ test('resetting one category asks with the count, and leaves the others', async 
   await app.button('Reset').tap();
   await app.button(/^Filter categories/).tap();
   const row = (name: string) => app.sheet('Categories').getByRole('checkbox', { name });
-  await expect(row('Resource nodes')).toContainText('0/4 found');
-  await expect(row('Chests')).toContainText('1/2 found');
+  await expect(row('Resource nodes')).toContainText('0 of 4 found');
+  await expect(row('Chests')).toContainText('1 of 2 found');
 });
 
 test('a later launch opens where the map was left', async ({ app, page }) => {

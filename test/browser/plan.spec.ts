@@ -76,6 +76,6 @@ test('removing an item and clearing the plan can be undone', async ({ app }) => 
   await expect(missing(app, 'log')).toHaveText('4');
 
   await app.button('Clear plan').tap();
-  await app.button('Browse the database').tap();
+  await app.button('Browse the Database').tap();
   await expect(app.heading('Database')).toBeVisible();
 });

@@ -6,7 +6,7 @@ import { useCatalog } from '@/hooks/useCatalog';
 import { useCategoryFoundCount } from '@/hooks/useFound';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ColouredCategory } from '@/lib/catalog';
-import { formatCount } from '@/lib/format';
+import { formatCount, formatShare } from '@/lib/format';
 import { OWN_PINS } from '@/lib/places/ownPins';
 import { selectPins } from '@/store/pins';
 
@@ -24,7 +24,7 @@ export function CategoryRow({ category, shown, onToggle, onOnly }: Props) {
   const { found, total } = useCategoryFoundCount(id);
   const detail =
     total > 0
-      ? `${formatCount(found)}/${formatCount(total)} found`
+      ? `${formatShare(found, total)} found`
       : `${formatCount((category === OWN_PINS ? ownPins : markers).length)} on the map`;
   return (
     <View style={layout.row}>

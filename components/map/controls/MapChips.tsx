@@ -1,5 +1,4 @@
 import { Chip, ChipRow, Glyph, useTheme } from '@/components/ui';
-import { CONTRAST, readableOn } from '@/constants/colour';
 import { iconSize } from '@/constants/metrics';
 import { useMapCategories } from '@/hooks/useMapCategories';
 import { useNextSteps } from '@/hooks/useQuests';
@@ -54,8 +53,8 @@ export function MapChips({ showingSteps, onSteps, onCategories }: Props) {
 
 function CategoryChip({ category, shown }: { category: ColouredCategory; shown: boolean }) {
   const dispatch = useAppDispatch();
-  const { colours } = useTheme();
-  const hue = shown ? readableOn(category.colour, colours.card, CONTRAST.graphic) : colours.muted;
+  const { colours, graphicOf } = useTheme();
+  const hue = shown ? graphicOf(category.colour) : colours.muted;
   return (
     <Chip
       surface="floating"

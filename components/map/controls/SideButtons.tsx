@@ -1,8 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout, RoundButton, useSurface } from '@/components/ui';
-import { corner, space, stroke } from '@/constants/metrics';
+import { layout, RoundButton, useSurface, useToastClearance } from '@/components/ui';
+import { CONTROL_HEIGHT, corner, space, stroke } from '@/constants/metrics';
 import { useCatalog } from '@/hooks/useCatalog';
 import { clampToMap, type Point } from '@/lib/geometry';
 import type { WorldMapHandle } from '@/map/types';
@@ -17,6 +18,7 @@ interface Props {
 export function SideButtons({ map, bottom, onDropPin }: Props) {
   const extent = useCatalog().map;
   const surface = useSurface('floating');
+  useToastClearance(useIsFocused(), { bottom, right: CONTROL_HEIGHT + space.sm });
   return (
     <View style={[styles.side, layout.seeThrough, { bottom }]}>
       <RoundButton
@@ -43,6 +45,6 @@ export function SideButtons({ map, bottom, onDropPin }: Props) {
 }
 
 const styles = StyleSheet.create({
-  side: { position: 'absolute', right: space.lg, gap: space.sm },
+  side: { position: 'absolute', right: space.lg, marginBottom: space.sm, gap: space.sm },
   zoom: { padding: stroke.thin, borderRadius: corner.pill },
 });

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, RoundButton, SearchField, useBackButton, useTheme } from '@/components/ui';
 import { withAlpha } from '@/constants/colour';
-import { space } from '@/constants/metrics';
+import { FLOATING_WIDTH, space } from '@/constants/metrics';
 import type { MapRequest } from '@/lib/routes';
 
 import type { OwnPinOverlay } from '../overlay';
@@ -45,9 +45,17 @@ export function TopControls({
   return (
     <View style={[StyleSheet.absoluteFill, layout.seeThrough]}>
       <StatusBarVeil height={top} />
-      <View style={[layout.fill, layout.column, layout.seeThrough, { paddingTop: top + space.sm }]}>
+      <View style={[layout.fill, layout.seeThrough, { paddingTop: top + space.sm }]}>
         {moving && <MovePrompt onCancel={() => overlays.show({ ...moving, mode: 'view' })} />}
-        <View style={[styles.searchLine, layout.row, layout.seeThrough, moving && styles.away]}>
+        <View
+          style={[
+            styles.searchLine,
+            styles.panel,
+            layout.row,
+            layout.seeThrough,
+            moving && styles.away,
+          ]}
+        >
           {onBack && <RoundButton icon="chevron-back" label="Back" onPress={onBack} />}
           <SearchField
             label="Search the map"
@@ -66,14 +74,18 @@ export function TopControls({
             onPress={() => overlays.show({ kind: 'settings' })}
           />
         </View>
-        {text !== '' && <SearchResults text={text} overlays={overlays} onAsk={onAsk} />}
+        {text !== '' && (
+          <View style={[layout.fill, styles.panel, layout.seeThrough]}>
+            <SearchResults text={text} overlays={overlays} onAsk={onAsk} />
+          </View>
+        )}
         <View style={[layout.seeThrough, (text !== '' || moving) && styles.away]}>
           <MapChips
             showingSteps={showingSteps}
             onSteps={() => onAsk(showingSteps ? {} : { steps: true })}
             onCategories={() => overlays.show({ kind: 'categories' })}
           />
-          <View style={[styles.notices, layout.seeThrough]}>
+          <View style={[styles.notices, styles.panel, layout.seeThrough]}>
             {children}
             <AllHiddenBanner />
           </View>
@@ -97,6 +109,8 @@ function StatusBarVeil({ height }: { height: number }) {
 
 const styles = StyleSheet.create({
   veil: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  // In a wide window only the chips run from edge to edge.
+  panel: { maxWidth: FLOATING_WIDTH },
   searchLine: { paddingHorizontal: space.lg },
   notices: { gap: space.xs, marginTop: -space.xs, paddingHorizontal: space.lg },
   away: { display: 'none' },

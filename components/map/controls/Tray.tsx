@@ -1,11 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Appear, layout, Row, useSurface, useTabBarCover } from '@/components/ui';
-import { corner, space, wellSize } from '@/constants/metrics';
+import { Appear, Row, useSurface, useTabBarCover } from '@/components/ui';
+import { corner, FLOATING_WIDTH, space, wellSize } from '@/constants/metrics';
 
 export const TRAY_HEIGHT = wellSize.md + space.wide;
-const WIDEST_CARD = 270;
 
 interface Props<Item> {
   testID: string;
@@ -20,7 +19,7 @@ interface Props<Item> {
 export function Tray<Item>({ testID, items, keyOf, children, empty }: Props<Item>) {
   const bottom = useTabBarCover() - space.sm;
   return (
-    <Appear testID={testID} style={[styles.tray, layout.column, { bottom }]}>
+    <Appear testID={testID} style={[styles.tray, { bottom }]}>
       <FlatList
         horizontal
         data={items}
@@ -35,11 +34,20 @@ export function Tray<Item>({ testID, items, keyOf, children, empty }: Props<Item
 }
 
 export function TrayCard(props: ComponentProps<typeof Row>) {
-  return <Row lines={1} chevron={false} style={[styles.card, useSurface('floating')]} {...props} />;
+  // The next card peeps in, which shows that the line scrolls.
+  const maxWidth = Math.min(useWindowDimensions().width, FLOATING_WIDTH) - space.wider;
+  return (
+    <Row
+      lines={1}
+      chevron={false}
+      style={[styles.card, useSurface('floating'), { maxWidth }]}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  tray: { position: 'absolute' },
+  tray: { position: 'absolute', alignSelf: 'center', maxWidth: '100%' },
   cards: {
     gap: space.sm,
     paddingHorizontal: space.lg,
@@ -47,7 +55,6 @@ const styles = StyleSheet.create({
     paddingBottom: space.md,
   },
   card: {
-    maxWidth: WIDEST_CARD,
     paddingLeft: space.sm,
     paddingRight: space.lg,
     borderRadius: corner.card,

@@ -18,7 +18,7 @@ export function FoundToggle({ markerId, compact }: Props) {
   const found = foundAt !== undefined;
   const look = found
     ? { borderColor: colours.done, backgroundColor: washOf(colours.done) }
-    : { borderColor: colours.border };
+    : { borderColor: colours.border, backgroundColor: colours.card };
   return (
     <Tap
       role="checkbox"
@@ -34,7 +34,7 @@ export function FoundToggle({ markerId, compact }: Props) {
             Found
           </Text>
           {found && (
-            <Text variant="tiny" tone="muted" numberOfLines={1}>
+            <Text variant="tiny" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {formatDate(foundAt)}
             </Text>
           )}

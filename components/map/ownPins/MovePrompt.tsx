@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { Appear, Banner, useBackButton } from '@/components/ui';
+import { Appear, Banner, layout, useBackButton } from '@/components/ui';
 import { space } from '@/constants/metrics';
 
 export function MovePrompt({ onCancel }: { onCancel: () => void }) {
   useBackButton(true, onCancel);
   return (
-    <Appear style={styles.prompt}>
+    <Appear style={[styles.prompt, layout.column, layout.seeThrough]}>
       <Banner
         floating
         icon="move"
@@ -18,5 +18,5 @@ export function MovePrompt({ onCancel }: { onCancel: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  prompt: { marginHorizontal: space.lg },
+  prompt: { paddingHorizontal: space.lg },
 });

@@ -11,10 +11,10 @@ import {
   Well,
 } from '@/components/ui';
 import { useAppDispatch } from '@/hooks/useStore';
-import { formatPoint } from '@/lib/format';
 import { OWN_PINS, ownPinName } from '@/lib/places/ownPins';
 import { deletePin, type OwnPin } from '@/store/pins';
 
+import { Whereabouts } from '../marker/Whereabouts';
 import type { OwnPinOverlay } from '../overlay';
 import type { OverlayActions } from '../useOverlays';
 import { PinEditor } from './PinEditor';
@@ -39,22 +39,23 @@ export function OwnPinSheet({ pin: selected, mode, overlays }: Props) {
     overlays.close();
     toast({ message: 'Pin deleted', icon: 'trash', undo: dispatch(deletePin(pin.id)) });
   };
-  const footer = editing ? (
-    <Button label="Done" icon="checkmark" onPress={() => switchTo('view')} />
-  ) : (
-    <View style={layout.row}>
-      <Button
-        kind="outlined"
-        icon="move"
-        label="Move"
-        onPress={() => switchTo('move')}
-        style={layout.fill}
+  const footer = (
+    <View style={layout.wrap}>
+      <RoundButton
+        kind="raised"
+        tone="danger"
+        icon="trash-outline"
+        label="Delete pin"
+        onPress={remove}
       />
+      {!editing && (
+        <Button kind="outlined" label="Move" onPress={() => switchTo('move')} style={layout.grow} />
+      )}
       <Button
-        icon="create-outline"
-        label="Edit"
-        onPress={() => switchTo('edit')}
-        style={layout.fill}
+        icon={editing ? 'checkmark' : 'create-outline'}
+        label={editing ? 'Done' : 'Edit'}
+        onPress={() => switchTo(editing ? 'view' : 'edit')}
+        style={layout.grow}
       />
     </View>
   );
@@ -62,26 +63,23 @@ export function OwnPinSheet({ pin: selected, mode, overlays }: Props) {
     <Sheet
       open={Boolean(selected) && mode !== 'move'}
       modal={false}
-      maxCover={0.72}
+      maxCover={0.62}
       contentKey={pin.id}
       eyebrow={OWN_PINS.name}
       title={ownPinName(pin)}
-      detail={formatPoint(pin)}
-      leading={<Well glyph={pin.icon} colour={pin.colour} size="lg" />}
-      action={
-        <RoundButton
-          kind="bare"
-          tone="danger"
-          icon="trash-outline"
-          label="Delete pin"
-          onPress={remove}
-        />
-      }
+      leading={<Well glyph={pin.icon} colour={pin.colour} />}
       footer={footer}
       onHeight={overlays.setSheetHeight}
       onClose={overlays.close}
     >
-      {editing ? <PinEditor pin={pin} /> : pin.note !== '' && <Text tone="muted">{pin.note}</Text>}
+      {editing ? (
+        <PinEditor pin={pin} />
+      ) : (
+        <>
+          <Whereabouts place={pin} />
+          {pin.note !== '' && <Text tone="muted">{pin.note}</Text>}
+        </>
+      )}
     </Sheet>
   );
 }

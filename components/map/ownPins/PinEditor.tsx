@@ -9,6 +9,10 @@ import { OWN_PIN_ICONS } from '@/lib/places/ownPins';
 import { updatePin, type OwnPin, type PinDetails } from '@/store/pins';
 import { TEXT_LIMITS } from '@/store/schema';
 
+// A new pin's colour comes first, where it can be seen to be chosen.
+const { Orange, ...otherHues } = NAMED_HUES;
+const COLOURS = { Orange, ...otherHues };
+
 /** Every change is saved as it is made, so closing the sheet loses nothing. */
 export function PinEditor({ pin }: { pin: OwnPin }) {
   const dispatch = useAppDispatch();
@@ -41,7 +45,7 @@ export function PinEditor({ pin }: { pin: OwnPin }) {
       </Choices>
       <Choices
         label="Colour"
-        options={NAMED_HUES}
+        options={COLOURS}
         value={pin.colour}
         onChange={(colour) => change({ colour })}
       >

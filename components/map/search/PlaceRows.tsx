@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Button, layout, Row, Stressed, Well } from '@/components/ui';
+import { Button, layout, Row, Stressed, useIsNarrow, Well } from '@/components/ui';
 import { useCatalog } from '@/hooks/useCatalog';
 import { formatCount } from '@/lib/format';
 import { OWN_PINS, ownPinName } from '@/lib/places/ownPins';
@@ -25,12 +25,13 @@ export function NamesakesRow({
   onShowAll,
 }: Props & { markers: readonly Marker[]; onShowAll: () => void }) {
   const catalog = useCatalog();
+  const narrow = useIsNarrow();
   const [first] = markers;
   if (!first) return null;
   const category = catalog.markerCategory(first.categoryId);
   const several = markers.length > 1;
   const count = formatCount(markers.length);
-  const where = several ? `${count} places` : first.region;
+  const where = several ? !narrow && `${count} places` : first.region;
   return (
     <View style={layout.row}>
       <Row

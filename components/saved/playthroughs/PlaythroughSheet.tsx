@@ -36,7 +36,7 @@ export function PlaythroughSheet({ open, onClose }: { open: boolean; onClose: ()
               <Choice playthrough={playthrough} onChosen={onClose} />
               <RoundButton
                 kind="raised"
-                icon="pencil"
+                icon="create-outline"
                 label={`Edit ${playthrough.name}`}
                 onPress={() => openForm(playthrough)}
               />

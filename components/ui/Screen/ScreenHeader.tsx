@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/metrics';
 
-import { layout } from '../layout';
 import { RoundButton } from '../RoundButton';
-import { Text } from '../Text';
+import { Titles } from '../Titles';
 
 interface Props {
   title?: string;
@@ -23,18 +22,7 @@ export function ScreenHeader({ title, eyebrow, back, children }: Props) {
   return (
     <View style={styles.header}>
       {back && <RoundButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />}
-      <View style={layout.fill}>
-        {Boolean(eyebrow) && (
-          <Text variant="capitals" tone="accent" numberOfLines={1}>
-            {eyebrow}
-          </Text>
-        )}
-        {Boolean(title) && (
-          <Text role="heading" variant={back ? 'heading' : 'display'} numberOfLines={3}>
-            {title}
-          </Text>
-        )}
-      </View>
+      <Titles title={title} eyebrow={eyebrow} large={!back} />
       {children}
     </View>
   );

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import { layout, useIsNarrow } from './layout';
+import { Text } from './Text';
+
+interface Props {
+  title?: string;
+  eyebrow?: string;
+  /** A tab's own name. */
+  large?: boolean;
+}
+
+/** About two lines of characters. A longer name is set smaller, so that all of it shows. */
+const FULL_SIZE_UP_TO = { narrow: 22, usual: 34 };
+
+/** The words of a screen's or a sheet's header: small capitals over a heavy title. */
+export function Titles({ title = '', eyebrow, large }: Props) {
+  const long = title.length > FULL_SIZE_UP_TO[useIsNarrow() ? 'narrow' : 'usual'];
+  const size = long ? 'smallHeading' : 'heading';
+  return (
+    <View style={layout.fill}>
+      {Boolean(eyebrow) && (
+        <Text variant="capitals" tone="accent" numberOfLines={1}>
+          {eyebrow}
+        </Text>
+      )}
+      {title !== '' && (
+        <Text role="heading" variant={large ? 'display' : size} numberOfLines={4}>
+          {title}
+        </Text>
+      )}
+    </View>
+  );
+}
