@@ -1,10 +1,10 @@
 import chunk from 'lodash/chunk';
 
+import { createPace } from '@/lib/pace';
 import { CONTENT_TABLES, type Content, type Manifest, type TableName } from '@/lib/schema';
 import { sha256 } from '@/platform/digest';
 import { files } from '@/platform/files';
 
-import { createPace } from './pace';
 import { outlineOf } from './validate';
 
 /** One published version of the game data. */

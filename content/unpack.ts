@@ -2,9 +2,9 @@ import { Unzip, UnzipInflate, unzipSync, type UnzipFileInfo } from 'fflate';
 
 import { ContentError } from '@/lib/errors';
 import { CONTENT_LIMITS } from '@/lib/limits';
+import { createPace } from '@/lib/pace';
 
 import { tooLarge } from './checks';
-import { createPace } from './pace';
 
 const NAME = 'content.json';
 

@@ -2,6 +2,7 @@ import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
 
 import { ContentError } from '@/lib/errors';
+import { createPace } from '@/lib/pace';
 import {
   CONTENT_FORMAT,
   CONTENT_TABLES,
@@ -11,7 +12,6 @@ import {
 } from '@/lib/schema';
 
 import { check, parseJson } from './checks';
-import { createPace } from './pace';
 
 const formatOnly = contentSchema.pick({ format: true }).loose();
 

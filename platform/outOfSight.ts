@@ -2,4 +2,4 @@
 export const outOfSight = {};
 
 /** How a screen lies on the one before it. */
-export const STACKED = 'card';
+export const STACK_PRESENTATION = 'card';

@@ -2,4 +2,4 @@
 export const outOfSight = { visibility: 'hidden' };
 
 // Under a `card` a screen gets `display: none`, where a list measures no height and mounts every row.
-export const STACKED = 'transparentModal';
+export const STACK_PRESENTATION = 'transparentModal';

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { ScreenParams, TabName } from '@/lib/routes';
-import { STACKED } from '@/platform/outOfSight';
+import { STACK_PRESENTATION } from '@/platform/outOfSight';
 
 import { DatabaseScreen } from '../screens/DatabaseScreen';
 import { EntryScreen } from '../screens/EntryScreen';
@@ -38,7 +38,7 @@ export function TabStack({ tab }: { tab: TabName }) {
   return (
     <Stack.Navigator
       screenLayout={({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>}
-      screenOptions={{ headerShown: false, presentation: STACKED }}
+      screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
     >
       {FIRST_SCREENS[tab]}
       {DETAIL_SCREENS.map(([name, Detail]) => (

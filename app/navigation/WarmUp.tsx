@@ -6,6 +6,7 @@ import { layout } from '@/components/ui';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useAppStore } from '@/hooks/useStore';
 import { entryIndex } from '@/lib/database/browse';
+import { productsByStation } from '@/lib/database/relations';
 import { formatCount, formatDate } from '@/lib/format';
 import { createLullQueue } from '@/lib/lullQueue';
 import { TABS, type TabParams } from '@/lib/routes';
@@ -33,6 +34,7 @@ export function WarmUp({ state, navigation, children }: Props) {
   });
 
   useEffect(() => {
+    // Each index, and each formatter, is built by its first use.
     queue.start([
       () => [formatCount(1000), formatDate(0)],
       () => catalog.marker(''),
@@ -40,6 +42,8 @@ export function WarmUp({ state, navigation, children }: Props) {
       () => [catalog.entry(''), catalog.recipesUsing(''), catalog.objectivesAt('')],
       () => selectPlaceIndex(store.getState(), catalog),
       () => entryIndex(catalog),
+      () => [catalog.entryNamed(''), catalog.droppedBy(''), productsByStation(catalog)],
+      () => catalog.markersOf(''),
       ...TABS.map((_, index) => () => mountTab(index)),
     ]);
     return queue.hold;

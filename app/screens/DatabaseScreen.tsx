@@ -17,7 +17,6 @@ import {
 import { space } from '@/constants/metrics';
 import { useBrowse } from '@/hooks/useBrowse';
 import { useCatalog } from '@/hooks/useCatalog';
-import { useIndexing } from '@/hooks/useIndexing';
 import { useOpen } from '@/hooks/useOpen';
 import { useTabPressedAgain } from '@/hooks/useTabPressedAgain';
 import { NO_FILTERS } from '@/lib/database/browse';
@@ -42,7 +41,6 @@ export function DatabaseScreen({ route }: { route: RouteProp<ScreenParams, 'Data
   } = useBrowse(route.params);
   useBackButton(listing, clear);
   useTabPressedAgain(clear);
-  useIndexing(catalog);
 
   return (
     <Screen>

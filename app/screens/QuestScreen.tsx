@@ -1,5 +1,5 @@
 import { QuestDetail } from '@/components/quests/detail/QuestDetail';
-import { QuestRing } from '@/components/quests/QuestParts';
+import { QuestRing } from '@/components/quests/QuestMeters';
 import { NotInGameData, Screen, ScreenHeader } from '@/components/ui';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useQuestProgress } from '@/hooks/useQuests';

@@ -6,7 +6,8 @@ import { useOpen } from '@/hooks/useOpen';
 import { useQuestProgress } from '@/hooks/useQuests';
 import type { Quest } from '@/lib/schema';
 
-import { QuestCount, QuestTrack, QuestWell } from './QuestParts';
+import { QuestCount, QuestTrack } from './QuestMeters';
+import { QuestWell } from './QuestWell';
 
 /** A quest as one row of a card, which leads to its detail. */
 export function QuestRow({ quest }: { quest: Quest }) {

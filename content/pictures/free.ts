@@ -2,9 +2,9 @@ import chunk from 'lodash/chunk';
 import difference from 'lodash/difference';
 
 import type { Catalog } from '@/lib/catalog';
+import { createPace } from '@/lib/pace';
 import { files } from '@/platform/files';
 
-import { createPace } from '../pace';
 import { IMAGES, safeName, TILE_SETS } from './paths';
 import { imageKeysOf } from './wanted';
 

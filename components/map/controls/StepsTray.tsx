@@ -1,4 +1,4 @@
-import { QuestWell } from '@/components/quests/QuestParts';
+import { QuestWell } from '@/components/quests/QuestWell';
 import { Well } from '@/components/ui';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useOpen } from '@/hooks/useOpen';

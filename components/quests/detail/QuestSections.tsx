@@ -9,7 +9,7 @@ import { useQuestProgress } from '@/hooks/useQuests';
 import { questsAfter, questsBefore } from '@/lib/quests';
 import type { Quest } from '@/lib/schema';
 
-import { STATE_TONES } from '../QuestParts';
+import { STATE_TONES } from '../QuestMeters';
 import { QuestRow } from '../QuestRow';
 
 /** It informs, and never blocks a tick. Chips, so that the checklist stays near the top. */

@@ -7,7 +7,8 @@ import { useQuestProgress } from '@/hooks/useQuests';
 import type { Quest } from '@/lib/schema';
 import { matchRange, type Query } from '@/lib/search';
 
-import { QuestCount, QuestTrack, QuestWell } from '../QuestParts';
+import { QuestCount, QuestTrack } from '../QuestMeters';
+import { QuestWell } from '../QuestWell';
 import { CardStep, NextStep } from './CardSteps';
 
 interface Props {

@@ -10,7 +10,7 @@ import { useCatalog } from '@/hooks/useCatalog';
 import { useLingering } from '@/hooks/useLingering';
 import { useCompletedCount, useQuests } from '@/hooks/useQuests';
 import { useTypedQuery } from '@/hooks/useTypedQuery';
-import { formatCount } from '@/lib/format';
+import { formatShare } from '@/lib/format';
 import type { Heading } from '@/lib/groups';
 import { QUEST_FILTERS, questLines, type QuestFilter } from '@/lib/quests';
 import type { Quest } from '@/lib/schema';
@@ -59,12 +59,7 @@ export function QuestList() {
 
 function QuestHeading({ heading, members }: Heading<Quest>) {
   const completed = useCompletedCount(members);
-  return (
-    <GroupHeading
-      title={heading}
-      tally={`${formatCount(completed)} of ${formatCount(members.length)} done`}
-    />
-  );
+  return <GroupHeading title={heading} tally={`${formatShare(completed, members.length)} done`} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,14 +1,11 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ProgressRing } from '@/components/lists/ProgressRing';
-import { Badge, knownGlyph, Track, useTheme, Well, type IconName } from '@/components/ui';
+import { Badge, Track, useTheme, type IconName } from '@/components/ui';
 import { corner, space } from '@/constants/metrics';
 import type { Tone } from '@/constants/theme';
-import { useCatalog } from '@/hooks/useCatalog';
 import { useQuestProgress } from '@/hooks/useQuests';
-import { hueFor } from '@/lib/palette';
 import type { QuestStanding, QuestState } from '@/lib/quests';
-import type { Quest } from '@/lib/schema';
 
 export const STATE_TONES: Record<QuestState, Tone> = {
   'Not started': 'muted',
@@ -17,12 +14,6 @@ export const STATE_TONES: Record<QuestState, Tone> = {
 };
 
 const MOST_NOTCHES = 12;
-
-export function QuestWell({ quest }: { quest: Quest }) {
-  // Not by `sort`, which often counts in tens and would give every quest one hue.
-  const place = useCatalog().quests().indexOf(quest);
-  return <Well glyph={knownGlyph(quest.icon, 'flag-variant')} colour={hueFor(place)} />;
-}
 
 export function QuestCount({ progress, icon }: { progress: QuestStanding; icon?: IconName }) {
   const { state, done, total } = progress;
