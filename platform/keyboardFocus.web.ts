@@ -33,8 +33,8 @@ export function takeFocus(view: View | null, modal: boolean) {
 
   return () => {
     sheet.removeEventListener('keydown', wrapRound);
-    const stillHeld = sheet.contains(document.activeElement);
+    const dropped = document.activeElement === document.body;
     // Back in a text field, the focus would raise a phone's keyboard.
-    if (stillHeld && !opener.matches('input')) opener.focus({ preventScroll: true });
+    if (dropped && !opener.matches('input')) opener.focus({ preventScroll: true });
   };
 }

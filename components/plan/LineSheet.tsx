@@ -63,7 +63,7 @@ export function LineSheet({ plan, entryId, open, onClose }: Props) {
     <Sheet
       open={open}
       onClose={onClose}
-      leading={<EntryWell entry={entry} />}
+      leading={(size) => <EntryWell entry={entry} size={size} />}
       eyebrow={`${formatAmount(needed)} needed`}
       title={name}
       scrolls={false}

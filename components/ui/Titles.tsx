@@ -6,6 +6,7 @@ import { Text } from './Text';
 interface Props {
   title?: string;
   eyebrow?: string;
+  detail?: string;
   /** A tab's own name. */
   large?: boolean;
 }
@@ -13,8 +14,8 @@ interface Props {
 /** About two lines of characters. A longer name is set smaller, so that all of it shows. */
 const FULL_SIZE_UP_TO = { narrow: 22, usual: 34 };
 
-/** The words of a screen's or a sheet's header: small capitals over a heavy title. */
-export function Titles({ title = '', eyebrow, large }: Props) {
+/** The words of a screen's or a sheet's header: small capitals, a heavy title, a muted detail. */
+export function Titles({ title = '', eyebrow, detail, large }: Props) {
   const long = title.length > FULL_SIZE_UP_TO[useIsNarrow() ? 'narrow' : 'usual'];
   const size = long ? 'smallHeading' : 'heading';
   return (
@@ -27,6 +28,11 @@ export function Titles({ title = '', eyebrow, large }: Props) {
       {title !== '' && (
         <Text role="heading" variant={large ? 'display' : size} numberOfLines={4}>
           {title}
+        </Text>
+      )}
+      {Boolean(detail) && (
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {detail}
         </Text>
       )}
     </View>

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { RoundButton, TextField } from '@/components/ui';
+import { Button, TextField } from '@/components/ui';
+import { space } from '@/constants/metrics';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectMarkerNote, setMarkerNote } from '@/store/pins';
 import { TEXT_LIMITS } from '@/store/schema';
@@ -31,12 +33,18 @@ export function AddNoteButton({ markerId, onPress }: { markerId: string; onPress
   const hasNote = useAppSelector((state) => selectMarkerNote(state, markerId) !== '');
   if (hasNote) return null;
   return (
-    <RoundButton
-      kind="bare"
+    <Button
+      kind="plain"
       tone="muted"
       icon="create-outline"
       label="Add a note"
       onPress={onPress}
+      style={styles.add}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Its target reaches into the gaps round its line, which stays as low as a badge.
+  add: { marginLeft: 'auto', marginRight: -space.sm, marginVertical: -space.sm },
+});

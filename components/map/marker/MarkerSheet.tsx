@@ -1,7 +1,17 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, layout, Picture, Sheet, Text, useLastDefined, Well } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  layout,
+  Picture,
+  Sheet,
+  Text,
+  useIsNarrow,
+  useLastDefined,
+  Well,
+} from '@/components/ui';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useOpen } from '@/hooks/useOpen';
 import { formatPoint } from '@/lib/format';
@@ -25,6 +35,7 @@ interface Props {
 /** Rises over a map that stays usable, and swaps in place when another pin is tapped. */
 export function MarkerSheet({ marker: selected, arrival: latest, overlays }: Props) {
   const catalog = useCatalog();
+  const narrow = useIsNarrow();
   const open = useOpen();
   const marker = useLastDefined(selected);
   const arrival = useLastDefined(latest);
@@ -37,12 +48,12 @@ export function MarkerSheet({ marker: selected, arrival: latest, overlays }: Pro
   const entry = catalog.entry(marker.entryId);
   const walk = [...walked, marker];
   const footer = (marker.collectible || entry) && (
-    <View style={layout.row}>
+    <View style={layout.wrap}>
       {marker.collectible && <FoundToggle markerId={marker.id} />}
       {entry && (
         <Button
           label="Open entry"
-          trailingIcon="arrow-forward"
+          trailingIcon={narrow ? undefined : 'arrow-forward'}
           onPress={() => open({ name: 'Entry', params: { id: entry.id } })}
           style={layout.grow}
         />
@@ -58,17 +69,18 @@ export function MarkerSheet({ marker: selected, arrival: latest, overlays }: Pro
       contentKey={marker.id}
       eyebrow={category.name}
       title={marker.name}
-      detail={[marker.region, formatPoint(marker)].filter(Boolean).join('  —  ')}
-      leading={<Well glyph={category.icon} colour={category.colour} size="lg" />}
-      action={
-        noting !== arrival && (
-          <AddNoteButton markerId={marker.id} onPress={() => setNoting(arrival)} />
-        )
-      }
+      detail={marker.region}
+      leading={(size) => <Well glyph={category.icon} colour={category.colour} size={size} />}
       footer={footer}
       onHeight={overlays.setSheetHeight}
       onClose={() => overlays.show(stack && { kind: 'stack', ids: stack })}
     >
+      <View style={layout.wrap}>
+        <Badge icon="locate-outline" label={formatPoint(marker)} />
+        {noting !== arrival && (
+          <AddNoteButton markerId={marker.id} onPress={() => setNoting(arrival)} />
+        )}
+      </View>
       <MarkerNote markerId={marker.id} writing={noting === arrival} />
       <PickUps marker={marker} />
       {marker.description !== '' && <Text tone="muted">{marker.description}</Text>}

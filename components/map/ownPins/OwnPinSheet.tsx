@@ -11,10 +11,10 @@ import {
   Well,
 } from '@/components/ui';
 import { useAppDispatch } from '@/hooks/useStore';
+import { formatPoint } from '@/lib/format';
 import { OWN_PINS, ownPinName } from '@/lib/places/ownPins';
 import { deletePin, type OwnPin } from '@/store/pins';
 
-import { Whereabouts } from '../marker/Whereabouts';
 import type { OwnPinOverlay } from '../overlay';
 import type { OverlayActions } from '../useOverlays';
 import { PinEditor } from './PinEditor';
@@ -63,23 +63,17 @@ export function OwnPinSheet({ pin: selected, mode, overlays }: Props) {
     <Sheet
       open={Boolean(selected) && mode !== 'move'}
       modal={false}
-      maxCover={0.62}
+      maxCover={0.66}
       contentKey={pin.id}
       eyebrow={OWN_PINS.name}
       title={ownPinName(pin)}
-      leading={<Well glyph={pin.icon} colour={pin.colour} />}
+      detail={formatPoint(pin)}
+      leading={(size) => <Well glyph={pin.icon} colour={pin.colour} size={size} />}
       footer={footer}
       onHeight={overlays.setSheetHeight}
       onClose={overlays.close}
     >
-      {editing ? (
-        <PinEditor pin={pin} />
-      ) : (
-        <>
-          <Whereabouts place={pin} />
-          {pin.note !== '' && <Text tone="muted">{pin.note}</Text>}
-        </>
-      )}
+      {editing ? <PinEditor pin={pin} /> : pin.note !== '' && <Text tone="muted">{pin.note}</Text>}
     </Sheet>
   );
 }

@@ -51,7 +51,7 @@ export function BackupRows() {
       {problem && (
         <Sheet
           open={open}
-          leading={<Well glyph="file-alert" colour={colours.danger} />}
+          leading={(size) => <Well size={size} glyph="file-alert" colour={colours.danger} />}
           detail={problem.fileName}
           title={problem.title}
           footer={<Button kind="tinted" label="OK" onPress={closeSheet} />}

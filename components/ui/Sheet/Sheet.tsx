@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Portal } from 'react-native-paper';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useToastClearance } from '../Toast/ToastProvider';
 import { useBackButton } from '../useBackButton';
 import { SheetFrame, type SheetProps } from './SheetFrame';
 
@@ -19,6 +21,7 @@ export function Sheet({ standby, ...props }: Props) {
   const [filled, setFilled] = useState(false);
   if (props.open && !filled) setFilled(true);
   useBackButton(props.open, props.onClose);
+  useToastClearance(props.open && inFront, { bottom: useSafeAreaFrame().height });
 
   if (!filled && !standby) return null;
   return (

@@ -1,11 +1,13 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { space } from '@/constants/metrics';
+import { space, stroke } from '@/constants/metrics';
+import { takeFocus } from '@/platform/keyboardFocus';
 
 import { useFootGap, useKeyboardHeight } from '../layout';
+import { useTheme } from '../ThemeProvider';
 import { SheetHeader, sheetStyles, type SheetHeading } from './SheetParts';
 
 export interface SheetBodyProps extends SheetHeading {
@@ -33,23 +35,35 @@ export function SheetBody({
   onHeight,
   ...heading
 }: SheetBodyProps) {
+  const { colours } = useTheme();
   const screen = useSafeAreaFrame();
   const { top } = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
   const footGap = useFootGap();
   const maxHeight = Math.min(screen.height * maxCover, screen.height - top - keyboard - space.sm);
+  // Lines mark the edges behind which the content scrolls.
+  const [overflows, setOverflows] = useState(false);
+  const edge = <View style={[styles.edge, overflows && { backgroundColor: colours.border }]} />;
+  const dialog = useRef<View>(null);
+  useEffect(() => takeFocus(dialog.current, Boolean(modal)), [modal]);
   return (
     <View
+      ref={dialog}
       role="dialog"
       aria-label={heading.title}
       aria-modal={modal}
       // Or a phone would flatten it away, and VoiceOver's escape gesture with it.
       collapsable={false}
       onAccessibilityEscape={heading.onClose}
-      onLayout={({ nativeEvent }) => onHeight?.(Math.ceil(nativeEvent.layout.height))}
+      onLayout={({ nativeEvent }) => {
+        const height = Math.ceil(nativeEvent.layout.height);
+        setOverflows(height >= Math.floor(maxHeight));
+        onHeight?.(height);
+      }}
       style={[styles.body, { maxHeight, paddingBottom: footGap }]}
     >
       <SheetHeader {...heading} />
+      {edge}
       {scrolls ? (
         <BottomSheetScrollView
           key={contentKey}
@@ -62,6 +76,7 @@ export function SheetBody({
       ) : (
         children
       )}
+      {footer && edge}
       {footer && <View style={styles.footer}>{footer}</View>}
     </View>
   );
@@ -69,7 +84,8 @@ export function SheetBody({
 
 const styles = StyleSheet.create({
   body: { position: 'absolute', top: 0, left: 0, right: 0 },
-  content: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.sm },
+  edge: { height: stroke.thin },
+  content: { gap: space.md, paddingHorizontal: space.xl, paddingVertical: space.sm },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.xl,

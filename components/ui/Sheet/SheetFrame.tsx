@@ -6,6 +6,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { COLUMN_WIDTH, duration, space } from '@/constants/metrics';
 import { outOfSight } from '@/platform/outOfSight';
+import { unscrollable } from '@/platform/unscrollable';
 
 import { layout } from '../layout';
 import { SheetBody, type SheetBodyProps } from './SheetBody';
@@ -80,6 +81,7 @@ export function SheetFrame({
         animatedIndex={rise}
         animationConfigs={GLIDE}
         topInset={top}
+        containerStyle={unscrollable}
         // Sideways drags belong to the sliders and chip rows inside.
         activeOffsetY={DRAG_SLOP}
         failOffsetX={DRAG_SLOP}

@@ -5,10 +5,10 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { corner, space, stroke } from '@/constants/metrics';
 
-import { layout } from '../layout';
+import { layout, useIsNarrow } from '../layout';
 import { RoundButton } from '../RoundButton';
-import { Text } from '../Text';
 import { useTheme } from '../ThemeProvider';
+import { Titles } from '../Titles';
 
 export interface SheetHeading {
   title: string;
@@ -16,39 +16,21 @@ export interface SheetHeading {
   eyebrow?: string;
   /** A muted line under it. */
   detail?: string;
-  /** Usually a `Well`. */
-  leading?: ReactNode;
-  /** A round button beside Close. */
-  action?: ReactNode;
+  /** A `Well` of the size that there is room for. */
+  leading?: (size: 'md' | 'lg') => ReactNode;
   onClose: () => void;
 }
 
-export function SheetHeader({ title, eyebrow, detail, leading, action, onClose }: SheetHeading) {
+export function SheetHeader({ title, eyebrow, detail, leading, onClose }: SheetHeading) {
   const { colours } = useTheme();
+  const narrow = useIsNarrow();
   return (
     <>
       <View style={[styles.handle, { backgroundColor: colours.border }]} />
       <View style={styles.header}>
-        {leading}
-        <View style={layout.fill}>
-          {Boolean(eyebrow) && (
-            <Text variant="capitals" tone="accent" numberOfLines={1}>
-              {eyebrow}
-            </Text>
-          )}
-          <Text role="heading" variant="heading" numberOfLines={3}>
-            {title}
-          </Text>
-          {Boolean(detail) && (
-            <Text variant="caption" tone="muted">
-              {detail}
-            </Text>
-          )}
-        </View>
-        <View style={styles.buttons}>
-          {action}
-          <RoundButton kind="raised" icon="close" label="Close" onPress={onClose} />
-        </View>
+        {leading?.(narrow ? 'md' : 'lg')}
+        <Titles title={title} eyebrow={eyebrow} detail={detail} />
+        <RoundButton kind="raised" icon="close" label="Close" onPress={onClose} />
       </View>
     </>
   );
@@ -122,9 +104,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.xl,
-    paddingVertical: space.md,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
   },
-  buttons: { flexDirection: 'row', marginLeft: -space.sm },
   ground: { borderTopLeftRadius: corner.sheet, borderTopRightRadius: corner.sheet },
-  list: { paddingHorizontal: space.xl, paddingBottom: space.sm },
+  list: { paddingHorizontal: space.xl, paddingVertical: space.xs },
 });

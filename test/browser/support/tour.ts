@@ -6,7 +6,7 @@ import type { App } from './app';
 import { chooseFile, sampleBackup } from './backup';
 import { middleOf, tap } from './touch';
 
-const LONG_NAME = 'The Exceedingly Long Name of a Thing That Nobody Shortened It';
+export const LONG_NAME = 'The Exceedingly Long Name of a Thing That Nobody Shortened It';
 
 const OUTWARD_NOTE = `# Heading
 
