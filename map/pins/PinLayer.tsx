@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Animated, { type DerivedValue } from 'react-native-reanimated';
 
 import type { PinStyle } from '@/lib/appearance';
@@ -36,6 +36,11 @@ export function PinLayer({ rows, ...shared }: Shared & { rows: readonly Row[] })
 }
 
 const styles = StyleSheet.create({
-  row: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  row: {
+    position: 'absolute',
+    inset: 0,
+    // Under `none`, a finger that explores with TalkBack would find no pin.
+    pointerEvents: Platform.OS === 'android' ? 'box-none' : 'none',
+  },
   onTop: { zIndex: 1 },
 });
