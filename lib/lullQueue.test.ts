@@ -18,3 +18,14 @@ it('runs each chore once and in order, and none while it is held', () => {
   jest.runAllTimers();
   expect(done).toEqual(['a', 'b', 'c']);
 });
+
+it('waits out a drag whose end it will not hear of', () => {
+  const chore = jest.fn();
+  const queue = createLullQueue();
+  queue.start([chore]);
+  queue.releaseAfterDrag();
+  jest.advanceTimersByTime(3000);
+  expect(chore).not.toHaveBeenCalled();
+  jest.runAllTimers();
+  expect(chore).toHaveBeenCalledTimes(1);
+});

@@ -1,4 +1,5 @@
 const LULL_MS = 900;
+const DRAG_MS = 3000;
 const BREATH_MS = 40;
 
 /** Runs chores one at a time, once nothing has happened for a moment. */
@@ -24,5 +25,7 @@ export function createLullQueue() {
     },
     hold,
     release: () => runAfter(LULL_MS),
+    /** For a touch that a phone's map or list has taken over, and whose end is never reported. */
+    releaseAfterDrag: () => runAfter(DRAG_MS + LULL_MS),
   };
 }

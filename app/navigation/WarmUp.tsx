@@ -54,7 +54,7 @@ export function WarmUp({ state, navigation, children }: Props) {
       style={layout.fill}
       onTouchStart={queue.hold}
       onTouchEnd={queue.release}
-      onTouchCancel={queue.release}
+      onTouchCancel={queue.releaseAfterDrag}
     >
       {children}
     </View>
