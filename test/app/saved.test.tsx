@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import stored from '../fixtures/records-format-1.json';
-import { world } from '../fixtures/world';
 import { resetDevice } from '../support/device';
 import { openApp, press, restartApp, shows, typeInto } from '../support/renderApp';
 
