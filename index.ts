@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/app/App';
-import { enableSpaceKey } from '@/platform/keyboardFocus';
+import { enableKeyboard } from '@/platform/keyboardFocus';
 import { enableOfflineStart } from '@/platform/offlineStart';
 
 registerRootComponent(App);
 enableOfflineStart();
-enableSpaceKey();
+enableKeyboard();

@@ -4,7 +4,11 @@ import type { View } from 'react-native';
 const PRESSED_BY_SPACE = '[role=checkbox], [role=radio], [role=tab]';
 const TAB_STOPS = '[tabindex="0"], input, textarea';
 
-export function enableSpaceKey() {
+let byKeyboard = false;
+
+export function enableKeyboard() {
+  document.addEventListener('pointerdown', () => (byKeyboard = false), { capture: true });
+  document.addEventListener('keydown', () => (byKeyboard = true), { capture: true });
   document.addEventListener('keydown', (event) => {
     const control = event.target as HTMLElement;
     if (event.key !== ' ' || !control.matches(PRESSED_BY_SPACE)) return;
@@ -16,7 +20,6 @@ export function enableSpaceKey() {
 export function takeFocus(view: View | null, modal: boolean) {
   const sheet = view as unknown as HTMLElement;
   const opener = document.activeElement as HTMLElement;
-  const byKeyboard = opener.matches(':focus-visible');
   if (!modal && !byKeyboard) return noop;
 
   const wrapRound = (event: KeyboardEvent) => {

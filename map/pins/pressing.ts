@@ -22,9 +22,12 @@ export function markAt(spot: Point, camera: Camera, frame: Frame, arrangement: A
     const reach = Math.max(head.x, TOUCH_TARGET / 2);
     const hit =
       Math.abs(across) <= reach && down >= -reach && down <= Math.max(reach, height - head.y);
-    return hit ? [{ mark, away: Math.hypot(across, down) }] : [];
+    const away = Math.hypot(across, down);
+    return hit ? [{ mark, away, covers: mark.emphasis !== 'plain' && away <= head.x }] : [];
   });
-  return minBy(hits, 'away')?.mark;
+  // A ringed pin may lie over others, which must not take a tap on its head.
+  const onTop = hits.filter(({ covers }) => covers);
+  return minBy(onTop.length > 0 ? onTop : hits, 'away')?.mark;
 }
 
 /** The move that splits a cluster, a whole level at a time. There is none for pins on one spot. */
