@@ -63,6 +63,9 @@ module.exports = defineConfig([
     files: ['app/**', 'components/**', 'map/**', 'hooks/**'],
     ignores: ['**/*.test.*'],
     rules: {
+      // What the React Compiler cannot compile, it would otherwise skip in silence.
+      'react-hooks/todo': 'error',
+      'react-hooks/rule-suppression': 'error',
       'no-restricted-syntax': [
         'error',
         {
