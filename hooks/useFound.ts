@@ -3,12 +3,11 @@ import { useMemo } from 'react';
 import type { ColouredCategory } from '@/lib/catalog';
 import type { FoundMarks } from '@/lib/foundMarks';
 import type { Marker } from '@/lib/schema';
-import { feelTick } from '@/platform/haptics';
-import { selectFoundAt, toggleFound, watchFoundMarks } from '@/store/found';
+import { selectFoundAt, watchFoundMarks } from '@/store/found';
 import { counterFor, selectFoundByCategory } from '@/store/tally';
 
 import { useCatalog } from './useCatalog';
-import { useAppDispatch, useAppSelector, useAppStore } from './useStore';
+import { useAppSelector, useAppStore } from './useStore';
 
 /** Only collectible markers count, in both numbers. */
 export interface FoundCount {
@@ -27,15 +26,6 @@ export function useFoundAt(markerId: string | undefined): number | undefined {
   return useAppSelector((state) =>
     markerId === undefined ? undefined : selectFoundAt(state, markerId),
   );
-}
-
-/** Flips a marker's found mark, with its haptic. */
-export function useToggleFound() {
-  const dispatch = useAppDispatch();
-  return (markerId: string) => {
-    feelTick();
-    dispatch(toggleFound(markerId));
-  };
 }
 
 /** While the list keeps its identity, a tick costs the same however long the list is. */

@@ -4,7 +4,7 @@ import { Parchment } from '@/components/lore/Parchment';
 import { NotInGameData, RoundButton, Screen, ScreenHeader, ScreenScroll } from '@/components/ui';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useOpen } from '@/hooks/useOpen';
-import { formatCount } from '@/lib/format';
+import { formatShare } from '@/lib/format';
 import { readingOrder } from '@/lib/lore';
 
 export function NoteScreen({ id }: { id: string }) {
@@ -18,10 +18,7 @@ export function NoteScreen({ id }: { id: string }) {
   const showOnMap = marker && (() => open({ name: 'Map', params: { focus: [marker.id] } }));
   return (
     <Screen>
-      <ScreenHeader
-        back
-        eyebrow={`Lore · ${formatCount(place + 1)} of ${formatCount(notes.length)}`}
-      >
+      <ScreenHeader back eyebrow={`Lore · ${formatShare(place + 1, notes.length)}`}>
         {/* A long note leaves "Show on map" far below. */}
         {showOnMap && (
           <RoundButton icon="location-outline" label="Locate this note" onPress={showOnMap} />

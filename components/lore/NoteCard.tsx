@@ -1,29 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, layout, Stressed, Tap, Text, Tick } from '@/components/ui';
+import { FoundToggle } from '@/components/map/marker/FoundToggle';
+import { Card, Icon, layout, Stressed, Tap, Text } from '@/components/ui';
 import { space } from '@/constants/metrics';
 import { face } from '@/constants/type';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useFoundAt } from '@/hooks/useFound';
 import { useOpen } from '@/hooks/useOpen';
-import { excerptOf } from '@/lib/lore';
+import { collectibleOf, excerptOf } from '@/lib/lore';
 import type { LoreNote } from '@/lib/schema';
 import { matchRange, type Query } from '@/lib/search';
 
-import { useNoteMark } from './useNoteMark';
-
 export function NoteCard({ note, query }: { note: LoreNote; query: Query }) {
   const open = useOpen();
-  const mark = useNoteMark(note);
-  const region = useCatalog().marker(note.markerId)?.region;
+  const catalog = useCatalog();
+  const marker = collectibleOf(catalog, note);
+  const found = useFoundAt(marker?.id) !== undefined;
+  const region = catalog.marker(note.markerId)?.region;
   return (
-    <Card
-      testID={`note-${note.id}`}
-      surface={mark?.found ? 'parchment' : 'card'}
-      style={styles.card}
-    >
+    <Card testID={`note-${note.id}`} surface={found ? 'parchment' : 'card'} style={styles.card}>
       <Tap
         onPress={() => open({ name: 'Note', params: { id: note.id } })}
-        style={[styles.words, mark && styles.besideTick]}
+        style={[styles.words, marker && styles.besideTick]}
       >
         <Text variant="loreHeading" tone="ink" numberOfLines={3}>
           <Stressed text={note.title} range={matchRange(note.title, query)} />
@@ -40,18 +38,13 @@ export function NoteCard({ note, query }: { note: LoreNote; query: Query }) {
           </View>
         )}
       </Tap>
-      {mark && (
-        <Tap
-          role="checkbox"
-          aria-label="Found"
+      {marker && (
+        <FoundToggle
+          compact
+          markerId={marker.id}
           accessibilityHint={note.title}
-          aria-checked={mark.found}
-          onPress={mark.toggle}
           style={styles.tick}
-        >
-          {/* Keyed, or a recycled card would animate from the last note's tick. */}
-          <Tick key={note.id} checked={mark.found} />
-        </Tap>
+        />
       )}
     </Card>
   );
@@ -68,5 +61,5 @@ const styles = StyleSheet.create({
   besideTick: { paddingRight: 0 },
   excerpt: { fontFamily: face.lore },
   place: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.xs },
-  tick: { justifyContent: 'center', paddingLeft: space.md, paddingRight: space.lg },
+  tick: { paddingLeft: space.md, paddingRight: space.lg },
 });

@@ -2,9 +2,9 @@ import { act, fireEvent, render, renderHook, screen } from '@testing-library/rea
 import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { useKeyboardHeight } from './layout';
 import { Text } from './Text';
 import { TextField } from './TextField';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 it('keeps what is typed in a field while its value lags, and follows the value after', () => {
   render(<TextField label="Name" value="Cam" />);

@@ -1,18 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Tap, Text, Tick, useTheme } from '@/components/ui';
 import { BUTTON_HEIGHT, corner, space, stroke, TOUCH_TARGET } from '@/constants/metrics';
-import { useFoundAt, useToggleFound } from '@/hooks/useFound';
+import { useFoundAt } from '@/hooks/useFound';
+import { useAppDispatch } from '@/hooks/useStore';
 import { formatDate } from '@/lib/format';
+import { feelTick } from '@/platform/haptics';
+import { toggleFound } from '@/store/found';
 
-interface Props {
+interface Props extends Pick<ViewProps, 'accessibilityHint' | 'style'> {
   markerId: string;
   /** The tick alone, for the end of a row. */
   compact?: boolean;
 }
 
-export function FoundToggle({ markerId, compact }: Props) {
-  const toggle = useToggleFound();
+export function FoundToggle({ markerId, compact, style, ...rest }: Props) {
+  const dispatch = useAppDispatch();
   const { colours, washOf } = useTheme();
   const foundAt = useFoundAt(markerId);
   const found = foundAt !== undefined;
@@ -24,9 +27,14 @@ export function FoundToggle({ markerId, compact }: Props) {
       role="checkbox"
       aria-label="Found"
       aria-checked={found}
-      onPress={() => toggle(markerId)}
-      style={[styles.toggle, !compact && [styles.button, look]]}
+      onPress={() => {
+        feelTick();
+        dispatch(toggleFound(markerId));
+      }}
+      style={[styles.toggle, !compact && [styles.button, look], style]}
+      {...rest}
     >
+      {/* Keyed, or it would animate from the tick of the marker that it showed before. */}
       <Tick key={markerId} checked={found} />
       {!compact && (
         <View style={styles.words}>

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, layout, Tap, Text, Track, useTheme, Well } from '@/components/ui';
-import { CONTRAST, readableOn } from '@/constants/colour';
+import { Icon, layout, Tap, Text, Track, Well } from '@/components/ui';
 import { space, TOUCH_TARGET } from '@/constants/metrics';
 import type { FoundCount } from '@/hooks/useFound';
 import { formatShare } from '@/lib/format';
@@ -16,7 +15,6 @@ interface Props extends FoundCount {
 
 /** A name and its count, over a track as wide as both. */
 export function FoundRow({ name, colour, glyph, found, total, testID, onPress }: Props) {
-  const { colours } = useTheme();
   const count = formatShare(found, total);
   const complete = found === total;
   const Frame = onPress ? Tap : View;
@@ -39,11 +37,7 @@ export function FoundRow({ name, colour, glyph, found, total, testID, onPress }:
             {count}
           </Text>
         </View>
-        <Track
-          done={found}
-          total={total}
-          colour={readableOn(colour, colours.card, CONTRAST.graphic)}
-        />
+        <Track done={found} total={total} colour={colour} />
       </View>
       <Icon
         name={complete ? 'checkmark-circle' : 'chevron-forward'}

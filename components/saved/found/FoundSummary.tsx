@@ -2,8 +2,7 @@ import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Ring, Text, useIsNarrow, useTheme, type Arc } from '@/components/ui';
-import { CONTRAST, readableOn } from '@/constants/colour';
+import { Card, Ring, Text, useIsNarrow, type Arc } from '@/components/ui';
 import { space, wellSize } from '@/constants/metrics';
 import { formatCount, formatPercent } from '@/lib/format';
 
@@ -18,18 +17,13 @@ interface Props {
 const RING_THICKNESS = 0.11;
 
 export function FoundSummary({ arcs, total, children }: Props) {
-  const { colours } = useTheme();
   const narrow = useIsNarrow();
   const side = narrow ? wellSize.xl : wellSize.hero;
   const found = sumBy(arcs, 'amount');
-  const readable = arcs.map((arc) => ({
-    ...arc,
-    colour: readableOn(arc.colour, colours.card, CONTRAST.graphic),
-  }));
 
   return (
     <Card style={styles.card}>
-      <Ring arcs={readable} total={total} side={side} thickness={side * RING_THICKNESS}>
+      <Ring arcs={arcs} total={total} side={side} thickness={side * RING_THICKNESS}>
         <Text variant={narrow ? 'strong' : 'heading'} maxFontSizeMultiplier={1}>
           {formatPercent(found, total)}
         </Text>

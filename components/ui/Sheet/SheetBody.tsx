@@ -6,8 +6,9 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { space, stroke } from '@/constants/metrics';
 import { takeFocus } from '@/platform/keyboardFocus';
 
-import { useFootGap, useKeyboardHeight } from '../layout';
+import { useFootGap } from '../layout';
 import { useTheme } from '../ThemeProvider';
+import { useKeyboardHeight } from '../useKeyboardHeight';
 import { SheetHeader, sheetStyles, type SheetHeading } from './SheetParts';
 
 export interface SheetBodyProps extends SheetHeading {

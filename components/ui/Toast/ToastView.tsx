@@ -5,8 +5,9 @@ import { COLUMN_WIDTH, FLOATING_WIDTH, space } from '@/constants/metrics';
 
 import { Appear } from '../Appear';
 import { Banner, type BannerProps } from '../Banner';
-import { layout, useKeyboardHeight, useTabBarCover } from '../layout';
+import { layout, useTabBarCover } from '../layout';
 import { useSurface } from '../surfaces';
+import { useKeyboardHeight } from '../useKeyboardHeight';
 
 export interface Toast extends Pick<
   BannerProps,

@@ -9,8 +9,8 @@ import { startHost, type Host } from '@/test/support/host';
 const NOT_OURS = /Failed to load resource|Service Worker registration blocked/;
 
 /**
- * Playwright would scroll a rising sheet into view, and the tap would then miss as the sheet moves
- * on. One that a test holds halfway is waited for only so long.
+ * On a busy machine a rising sheet can stall, pass for still, and then move from under a tap.
+ * One that a test holds halfway is waited for only so long.
  */
 const sheetsAtRest = (page: Page) =>
   page.evaluate(async () => {
