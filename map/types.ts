@@ -37,7 +37,7 @@ export interface MapPin extends Point {
   collectible?: boolean;
 }
 
-/** A pin with a look of its own, which is never filtered or merged. */
+/** A pin with a look of its own, which is never filtered, and merges only with many of its kind. */
 export interface ExtraPin extends Point, PinLook {
   id: string;
   name: string;

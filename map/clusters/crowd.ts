@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 
-import type { Box } from '../plane';
+import { boxAround, contains, type Box } from '../plane';
 import type { PinFilter } from './cells';
 import { groupPins, type Cluster } from './grouping';
 import type { PinIndex } from './pinIndex';
@@ -18,6 +18,21 @@ export type Emphasis = 'plain' | 'focused' | 'selected';
 /** How many spacings keep their clusters, so that zooming back is free and memory stays flat. */
 const SPACINGS_KEPT = 8;
 
+/** A focus of up to this many pins is drawn whole, however far out the camera is. */
+const MOST_KEPT_APART = 30;
+
+/** In map pixels: so close that even at the last zoom one pin hides the other. */
+const SAME_SPOT = 8;
+
+/** Groups a few pins, merging only those on one spot. */
+function keepApart(index: PinIndex, numbers: number[]) {
+  const placeOf = (n: number) => ({ x: index.xs[n]!, y: index.ys[n]! });
+  const stacks = groupPins(index, (n) => numbers.includes(n), SAME_SPOT);
+  const clusters = [...new Set(numbers.flatMap((n) => stacks.clustersIn(boxAround([placeOf(n)]))))];
+  const clustersIn = (box: Box) => clusters.filter(({ leader }) => contains(box, placeOf(leader)));
+  return { clustersIn, countIn: (box: Box) => clustersIn(box).length };
+}
+
 /**
  * The pins that the rules let through. Focused pins merge only with each other, and the selected
  * one with none; both are drawn whatever the filters say.
@@ -33,14 +48,14 @@ export function gatherCrowd(index: PinIndex, rules: CrowdRules) {
   for (const n of focused) setAside[n] = 1;
   if (selected !== undefined) setAside[selected] = 1;
 
-  const layers: [Emphasis, PinFilter][] = [
-    ['plain', (n) => !setAside[n] && !hidden[categories[n]!]],
-  ];
-  if (focused.size > 0) layers.push(['focused', (n) => n !== selected && focused.has(n)]);
+  const isPlain: PinFilter = (n) => !setAside[n] && !hidden[categories[n]!];
+  const isFocused: PinFilter = (n) => n !== selected && focused.has(n);
+  const few = focused.size <= MOST_KEPT_APART && keepApart(index, [...focused].filter(isFocused));
 
-  const groupingsAt = memoize((spacing: number) =>
-    layers.map(([emphasis, takesPart]) => ({ emphasis, ...groupPins(index, takesPart, spacing) })),
-  );
+  const groupingsAt = memoize((spacing: number) => [
+    { emphasis: 'plain' as const, ...groupPins(index, isPlain, spacing) },
+    { emphasis: 'focused' as const, ...(few || groupPins(index, isFocused, spacing)) },
+  ]);
   const kept = (groupingsAt.cache = new Map());
   const alone = selected === undefined ? [] : [{ leader: selected, members: [selected] }];
 

@@ -29,8 +29,12 @@ export function usePresses(options: Options, arrangement: Arrangement) {
   useEffect(() => () => clearTimeout(loneTap.current), []);
 
   function pressMark(mark: Mark) {
-    if (mark.count === 1) return onPinPress?.(mark.id);
-    const split = moveToSplit(mark, cast, rig.camera.get().zoom, stage.zoomLimit);
+    const { x, y, count } = mark;
+    const { zoom } = rig.camera.get();
+    const isExtra = mark.members.length === 0;
+    if (count === 1 || (isExtra && zoom >= stage.zoomLimit)) return onPinPress?.(mark.id);
+    if (isExtra) return move({ kind: 'centre', point: { x, y }, zoom: zoom + 1 });
+    const split = moveToSplit(mark, cast, zoom, stage.zoomLimit);
     if (split) move(split);
     else onStackPress?.(mark.members.map((n) => cast.crowd.index.pin(n).id));
   }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import differenceBy from 'lodash/differenceBy';
 import intersectionBy from 'lodash/intersectionBy';
 import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
 
 import { generateContent, SIZES } from '@/dev/bench/generate';
 
@@ -10,6 +11,7 @@ import { groupPins } from '../clusters/grouping';
 import { indexPins } from '../clusters/pinIndex';
 import { distance } from '../plane';
 import { arrange, drawnMarks } from './arrange';
+import { extraMark } from './marks';
 import { seatedMarks } from './seats';
 
 fc.configureGlobal({ seed: 3, numRuns: 60 });
@@ -99,7 +101,31 @@ describe('arranging', () => {
     ]);
   });
 
+  it('draws each of a few focused pins from afar, except those on one spot', () => {
+    const pins = [pin('a', 900, 900), pin('b', 950, 900), pin('c', 1200, 900), pin('d', 1200, 901)];
+    const cast = castOf(pins, { focusIds: ['a', 'b', 'c', 'd'] });
+    expect(marksOf(cast, regionAt(0, 900, 900)).map(({ count }) => count)).toEqual([1, 1, 2]);
+  });
+
+  it('counts each of many extra pins once, and keeps the selected one apart', () => {
+    const extras = markers
+      .slice(0, 600)
+      .map((one, n) => extraMark(one, n ? 'plain' : 'selected', map));
+    const marks = marksOf(castOf([], { extras }), { ...everywhere, zoom: 0 });
+    expect(sumBy(marks, 'count')).toBe(600);
+    expect(marks).toContainEqual(expect.objectContaining({ id: markers[0].id, count: 1 }));
+  });
+
   it.each([
+    [
+      'extra pins',
+      {
+        extras: markers
+          .slice(0, 900)
+          .map((one) => extraMark({ ...one, id: `own ${one.id}` }, 'plain', map)),
+      },
+      undefined,
+    ],
     ['small dots', { pinStyle: 'dot', markerScale: 0.6 }, undefined],
     ['a wide window', {}, { width: 2000, height: 1200 }],
     ['thousands in focus', { focusIds: markers.slice(0, 5000).map(({ id }) => id) }, undefined],

@@ -8,7 +8,7 @@ import { scaleAt } from '../camera/projection';
 import type { Region } from '../camera/region';
 import { notchWithinBudget, PIN_BUDGET, spacingAt } from '../clusters/spacing';
 import { placeLabels, type PlacedLabel } from '../labels/placement';
-import { contains } from '../plane';
+import { extrasIn } from './extras';
 import { clusterMark, type Mark, type MarkSource } from './marks';
 import { footprintOf, withNames } from './names';
 import { regroup, reseat, seatedMarks, type Row } from './seats';
@@ -47,7 +47,7 @@ function marksIn(cast: Cast, region: Region, spacing: number): Mark[] {
   return cast.crowd
     .clustersIn(region, spacing)
     .flatMap(({ emphasis, clusters }) => clusters.map((one) => clusterMark(one, emphasis, cast)))
-    .concat(cast.extras.filter((mark) => contains(region, mark)));
+    .concat(extrasIn(cast.extras, region, spacing, cast.map));
 }
 
 /** What to mount for a region, changing as little as it can of the arrangement before. */
@@ -55,7 +55,9 @@ export function arrange(cast: Cast, region: Region, before?: Arrangement): Arran
   const { map, crowd } = cast;
   const sameZoom = before?.region.zoom === region.zoom;
   const spacing = (notches: number) => spacingFor(cast, region.zoom, notches);
-  const countAt = (notches: number) => crowd.countIn(region, spacing(notches), PIN_BUDGET + 1);
+  const countAt = (notches: number) =>
+    crowd.countIn(region, spacing(notches), PIN_BUDGET + 1) +
+    extrasIn(cast.extras, region, spacing(notches), map).length;
   const notches = notchWithinBudget(countAt, sameZoom ? before.notches : 0);
 
   const scale = scaleAt(region.zoom, map);
