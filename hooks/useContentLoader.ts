@@ -31,9 +31,14 @@ const installed = queryOptions({
 const show = (client: QueryClient, edition: Edition) =>
   client.setQueryData(installed.queryKey, catalogOf(edition));
 
-async function refresh(client: QueryClient, source: ContentSource, report: OnProgress) {
+async function refresh(
+  client: QueryClient,
+  source: ContentSource,
+  report: OnProgress,
+  unasked: boolean,
+) {
   const before = await client.ensureQueryData(installed);
-  const edition = await update(source, before?.manifest.version, report);
+  const edition = await update(source, before?.manifest.version, report, { unasked });
   const after = edition ? show(client, edition) : before;
   // What cannot be freed now is freed after the next check.
   if (after) await freeUnused(after).catch(noop);
@@ -49,6 +54,8 @@ export function useContentLoader(source: ContentSource) {
   const [progress, setProgress] = useState<InstallProgress>();
   const [asked, setAsked] = useState(false);
   const startedAt = useRef(0);
+  // A check starts before the render that follows `setAsked`.
+  const unasked = useRef(true);
 
   const { data: catalog } = useQuery(installed);
   useEffect(() => watchCurrent((edition) => show(client, edition)), [client]);
@@ -59,7 +66,7 @@ export function useContentLoader(source: ContentSource) {
     queryFn() {
       startedAt.current = Date.now();
       setProgress(undefined);
-      return refresh(client, source, setProgress);
+      return refresh(client, source, setProgress, unasked.current);
     },
     retry: (retries, failure) =>
       retries === 0 &&
@@ -78,6 +85,7 @@ export function useContentLoader(source: ContentSource) {
 
   function check() {
     setAsked(true);
+    unasked.current = false;
     void refetch({ cancelRefetch: false });
   }
 

@@ -23,11 +23,13 @@ export type ContentErrorCode = keyof typeof EXPLANATIONS;
 /** `code` is for the program, `message` for the player, and `cause` for whoever debugs it. */
 export class ContentError extends Error {
   readonly code: ContentErrorCode;
+  readonly detail?: string;
 
   constructor(code: ContentErrorCode, more: { detail?: string; cause?: unknown } = {}) {
     super([EXPLANATIONS[code], more.detail].filter(Boolean).join(' '), { cause: more.cause });
     this.name = 'ContentError';
     this.code = code;
+    this.detail = more.detail;
   }
 }
 

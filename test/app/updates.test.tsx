@@ -82,6 +82,23 @@ it('says nothing of finding no network, until the player asks', async () => {
   expect(screen.getByText(UNREACHABLE)).toBeOnTheScreen();
 });
 
+it('downloads a refused bundle again only when asked, or when it has changed', async () => {
+  const downloads = () => live.host.requested('bundle').length;
+  await openApp();
+  live.host.publish({ format: 2 }, { version: '2.0' });
+  for (let launch = 0; launch < 2; launch++) {
+    await restartApp('/saved');
+    await shows(/Update the app to get it/);
+    expect(downloads()).toBe(2);
+  }
+  await check();
+  await waitFor(() => expect(downloads()).toBe(3));
+
+  live.host.publish(world, { version: '2.0' });
+  await restartApp('/saved');
+  await shows('Game data updated to 2.0.');
+});
+
 it('mends damage that parses but crashes the first screen', async () => {
   await openApp();
   screen.unmount();
