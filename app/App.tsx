@@ -5,7 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ConfirmProvider, ToastProvider } from '@/components/ui';
+import { ToastProvider } from '@/components/ui';
 import { fontFiles } from '@/constants/type';
 
 import { ChosenTheme } from './ChosenTheme';
@@ -28,13 +28,11 @@ export function App() {
           <ChosenTheme>
             <ErrorBoundary onCrash={SplashScreen.hide}>
               {(recovering) => (
-                <ConfirmProvider>
-                  <ToastProvider>
-                    <ContentGate awaitingFonts={!fontsSettled} onReady={SplashScreen.hide}>
-                      <Navigation ignoreLink={recovering} />
-                    </ContentGate>
-                  </ToastProvider>
-                </ConfirmProvider>
+                <ToastProvider>
+                  <ContentGate awaitingFonts={!fontsSettled} onReady={SplashScreen.hide}>
+                    <Navigation ignoreLink={recovering} />
+                  </ContentGate>
+                </ToastProvider>
               )}
             </ErrorBoundary>
           </ChosenTheme>

@@ -46,7 +46,10 @@ const goneIn = weakMapMemoize(
 
 const objectiveLookUp = perCatalog((catalog) => (id: string) => {
   const [questId, objectiveId] = splitTickId(id);
-  return catalog.objectivesOf(questId).find((objective) => objective.id === objectiveId);
+  return (
+    catalog.quest(questId) &&
+    catalog.objectivesOf(questId).find((objective) => objective.id === objectiveId)
+  );
 });
 
 /** How many favourites, found marks and ticks point at something that the content lacks. */

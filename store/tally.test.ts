@@ -1,8 +1,9 @@
 import range from 'lodash/range';
 
-import { catalogOf, marker } from '@/test/fixtures/world';
+import { catalogOf, marker, world } from '@/test/fixtures/world';
 
 import { setFound, toggleFound } from './found';
+import { toggleObjective } from './objectives';
 import { addPlaythrough, switchPlaythrough } from './playthroughs';
 import { selectGoneCount } from './present';
 import { createStore } from './store';
@@ -45,4 +46,12 @@ it('looks up only one bucket of markers again after a tap', () => {
   expect(found()).toBe(9999);
   expect(selectGoneCount(getState(), catalog)).toBe(0);
   expect(lookUp.mock.calls.length).toBeLessThan(100);
+});
+
+it('counts the ticks of a quest that is gone, even if its objectives were left behind', () => {
+  const { dispatch, getState } = createStore();
+  const [{ questId, id }] = world.objectives;
+  dispatch(toggleObjective(questId, id));
+  expect(selectGoneCount(getState(), catalogOf())).toBe(0);
+  expect(selectGoneCount(getState(), catalogOf({ quests: [] }))).toBe(1);
 });

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { RecordsNotices } from '@/components/saved/RecordsNotices';
-import { useTheme } from '@/components/ui';
+import { ConfirmProvider, useTheme } from '@/components/ui';
 
 import { linking, stateShowing } from './linking';
 import { Tabs } from './Tabs';
@@ -22,9 +22,11 @@ export function Navigation({ ignoreLink }: { ignoreLink: boolean }) {
       theme={{ ...DefaultTheme, dark: scheme === 'dark', colors }}
       documentTitle={{ formatter: (_, route) => (route ? `${route.name} · Wildmark` : 'Wildmark') }}
     >
-      <Portal.Host>
-        <Tabs />
-      </Portal.Host>
+      <ConfirmProvider>
+        <Portal.Host>
+          <Tabs />
+        </Portal.Host>
+      </ConfirmProvider>
       <RecordsNotices />
     </NavigationContainer>
   );

@@ -35,7 +35,8 @@ export function useOverlays(request: MapRequest, controls: Insets) {
   const ownPin = ownPins.find(({ id }) => selection?.kind === 'ownPin' && id === selection.id);
   const selected = marker ?? ownPin;
   // An update or another playthrough can take away what was selected.
-  if (selection && !selected) setOverlay(undefined);
+  const stackIsGone = overlay?.kind === 'stack' && !overlay.ids.some(catalog.marker);
+  if ((selection && !selected) || stackIsGone) setOverlay(undefined);
   if (!selected && sheetHeight > 0) setSheetHeight(0);
 
   const insets = { ...controls, bottom: Math.max(controls.bottom, sheetHeight) };

@@ -1,4 +1,5 @@
-import { createContext, use, useState, type ReactNode } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { NARROW_WIDTH, space } from '@/constants/metrics';
@@ -38,6 +39,14 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
       Keyboard.dismiss();
       setAsked({ ...question, answer });
     });
+
+  // A link or the browser's back button can take away the screen that asked.
+  const navigation = use(NavigationContainerRefContext);
+  useEffect(
+    () => navigation?.addListener('state', () => asked?.answer(false)),
+    [navigation, asked],
+  );
+
   return (
     <ConfirmContext value={ask}>
       {children}

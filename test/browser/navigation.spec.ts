@@ -55,3 +55,14 @@ test('a tap on the tab in front returns to its first screen', async ({ app }) =>
   await app.goTo('Database');
   await expect(app.heading('Database')).toBeVisible();
 });
+
+test('a question goes with the screen that asked it', async ({ app, page }) => {
+  await app.open('/quests');
+  await app.button(/^Light the Forge/).tap();
+  await app.button('Complete quest').tap();
+  await app.button('Reset quest').tap();
+  await expect(app.heading('Reset this quest?')).toBeVisible();
+  await page.goBack();
+  await expect(app.heading('Reset this quest?')).toBeHidden();
+  await expect(app.text('4/4')).toBeVisible();
+});

@@ -60,6 +60,21 @@ test('the selected marker can vanish in an update', async ({ app, host }) => {
   await expect(app.button('Open entry')).toBeVisible();
 });
 
+test('the list of a stack closes when an update removes its markers', async ({ app, host }) => {
+  host.publish({
+    ...world,
+    markers: ['Coin', 'Ring'].map((name) => marker(name, name, 4096, 4096)),
+  });
+  await app.open();
+  host.publish(world, { version: '2.0' });
+  const release = host.hold('manifest');
+  await app.open('/map?x=4096&y=4096&z=5');
+  await app.testId('cluster').tap({ force: true });
+  await expect(app.text('On this spot')).toBeVisible();
+  release();
+  await expect(app.text('On this spot')).toBeHidden();
+});
+
 test('each fault keeps the old data, leaves no file and names its cause', async ({
   app,
   host,
