@@ -29,8 +29,9 @@ export function WarmUp({ state, navigation, children }: Props) {
 
   const mountTab = useEffectEvent((index: number) => {
     const route = state.routes[index];
-    if (route && !state.history.some(({ key }) => key === route.key))
+    if (route && !state.history.some(({ key }) => key === route.key)) {
       navigation.preload(route.name);
+    }
   });
 
   useEffect(() => {

@@ -51,8 +51,9 @@ it('numbers a list from its first number', () => {
 it('loads pictures from the content host alone', () => {
   show('![Near](near.png) ![Far](https://example.org/far.png)');
   expect(pictures.peek).toHaveBeenCalled();
-  for (const [address] of pictures.peek.mock.calls)
+  for (const [address] of pictures.peek.mock.calls) {
     expect(address).toEqual({ imageKey: 'near.png' });
+  }
   expect(screen.getByText('Far')).toBeOnTheScreen();
 });
 
@@ -97,8 +98,9 @@ it('draws any text with no weight, no words outside a Text and no warning', () =
     if (typeof node === 'string') return expect(insideText).toBe(true);
     if (insideText) expect(node.type).toBe('Text');
     node.children?.forEach((child) => check(child, node.type === 'Text'));
-    if (!node.props['aria-hidden'])
+    if (!node.props['aria-hidden']) {
       expect(JSON.stringify([node.props.style])).not.toMatch(/fontWeight|fontStyle/);
+    }
   };
   const texts = fc.array(fc.constantFrom(...spans, ...blocks), { maxLength: 30, size: 'max' });
   fc.assert(

@@ -20,8 +20,9 @@ function filesUnder(path: string): string[] {
 /** Runs `build`, unless the output was last built, to the end, from these very inputs. */
 export async function unlessUnchanged({ output, inputs, settings }: Step, build: () => unknown) {
   const hash = createHash('sha256').update(JSON.stringify([settings]));
-  for (const file of inputs.flatMap(filesUnder).sort())
+  for (const file of inputs.flatMap(filesUnder).sort()) {
     hash.update(file).update(readFileSync(file));
+  }
   const fingerprint = hash.digest('hex');
 
   const stamp = `${output}.stamp`;

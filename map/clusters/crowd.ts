@@ -70,8 +70,9 @@ export function gatherCrowd(index: PinIndex, rules: CrowdRules) {
     },
     clustersIn(box: Box, spacing: number): { emphasis: Emphasis; clusters: Cluster[] }[] {
       const groupings = groupingsAt(spacing);
-      for (const key of kept.keys())
+      for (const key of kept.keys()) {
         if (kept.size > SPACINGS_KEPT && key !== spacing) kept.delete(key);
+      }
       return [
         ...groupings.map(({ emphasis, clustersIn }) => ({ emphasis, clusters: clustersIn(box) })),
         { emphasis: 'selected', clusters: alone },

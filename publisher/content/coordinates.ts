@@ -21,6 +21,7 @@ export function positionOf(row: SourceRow, projection: Transform): Point {
 
 export function warnIfOffMap(row: SourceRow, { x, y }: Point, { width, height }: MapExtent) {
   const axis = x < 0 || x > width ? 'x' : y < 0 || y > height ? 'y' : undefined;
-  if (axis)
+  if (axis) {
     row.warn(axis, `This is at pixel ${x}, ${y}: off the map, which is ${width}x${height}.`);
+  }
 }

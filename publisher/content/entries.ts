@@ -18,8 +18,9 @@ export function entryIn(item: Record<string, unknown>, row: SourceRow, field: st
 
 function dropsOf(row: SourceRow, entries: Lookup): Entry['drops'] {
   function split(item: unknown): [entry: string, note?: string] {
-    if (isRecord(item))
+    if (isRecord(item)) {
       return [entryIn(item, row, 'drops'), row.optional('drops', item.note ?? null)];
+    }
     const text = String(item);
     // "Key (Rusty)" may be a name.
     const [, name, note] = (!entries.has(text) && /^(.+)\(([^()]+)\)$/s.exec(text)) || [];

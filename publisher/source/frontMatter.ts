@@ -36,8 +36,9 @@ export function readNote(text: string, file: string, report: Report): Grid | und
     headers: [...fields.keys()],
     rows: [{ number: 1, cells: [...fields.values()] }],
     placeOf(_row, column, excerpt = '') {
-      if (column === 'body')
+      if (column === 'body') {
         return { file, line: lineAt(text, text.indexOf(excerpt, block.length)) };
+      }
       return column ? yaml.placeOf([column]) : { file };
     },
   };

@@ -70,8 +70,9 @@ export function readTables(layout: Layout, settings: Settings, report: Report) {
     const text = readText(layout.root, file, report);
     const bundle = text === undefined ? undefined : parseJson(text, file, report);
     if (!isRecord(bundle)) {
-      if (bundle !== undefined)
+      if (bundle !== undefined) {
         report('error', { file }, 'Expected one object, of all the tables.');
+      }
       return undefined;
     }
     for (const name of SOURCE_TABLES) {

@@ -59,8 +59,9 @@ const WAYS = {
   replace(editor: Editor, state: RootState, backup: Backup) {
     for (const { id } of selectPlaythroughs(state)) erasePlaythrough(editor, id);
     for (const name of TABLE_NAMES) if (TABLES[name].shared) editor.clear(name);
-    for (const [name, value] of Object.entries(backup.settings))
+    for (const [name, value] of Object.entries(backup.settings)) {
       editor.set('settings', name, value);
+    }
     editor.set('camera', CAMERA_ID, backup.camera ?? null);
     addRecords(editor, state, backup);
   },

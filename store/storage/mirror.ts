@@ -33,8 +33,9 @@ export function createMirror(store: AppStore) {
     for (const [address, row] of rows) {
       const { path = '', number = '' } = splitAddress(address) ?? {};
       const bucket = patched(row.bucket, unsaved.get(address) ?? EMPTY);
-      if (!isEqual(bucket, records[path]?.[number] ?? null))
+      if (!isEqual(bucket, records[path]?.[number] ?? null)) {
         (buckets[path] ??= {})[number] = bucket;
+      }
       if (row.damaged) {
         // Writing a damaged row sets its text aside first.
         noteUnsaved(address, EMPTY);

@@ -26,8 +26,9 @@ async function readTexts(keys: string[], onFailure = noop): Promise<Map<string, 
     onFailure();
     // One bad row fails the whole call.
     const texts = new Map<string, string | null>();
-    for (const key of keys)
+    for (const key of keys) {
       await AsyncStorage.getItem(key).then((text) => texts.set(key, text), noop);
+    }
     return texts;
   }
 }
@@ -65,8 +66,9 @@ export async function readAllRows(known: readonly Address[]) {
     if (row?.text === null) row.damaged = true;
   }
   // If this fails, the next write tries again.
-  if (read.unsettled || keys.some((key) => key.startsWith(STAGED_PREFIX)))
+  if (read.unsettled || keys.some((key) => key.startsWith(STAGED_PREFIX))) {
     await settle().catch(noop);
+  }
   return read;
 }
 

@@ -125,8 +125,9 @@ async function write(pairs) {
 function read(key) {
   alive();
   const forgets = storage.system === 'ios';
-  if (storage.refusesRead(key) && (!forgets || index.delete(key)))
+  if (storage.refusesRead(key) && (!forgets || index.delete(key))) {
     throw new Error('Failed to read.');
+  }
   const text = index.get(key) === IN_FILE ? (cache.get(key) ?? files.get(key)) : index.get(key);
   if (storage.system === 'android' && text?.length > 2 * MEGABYTE) throw new Error('Row too big.');
   return text ?? null;

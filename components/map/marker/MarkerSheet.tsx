@@ -40,8 +40,9 @@ export function MarkerSheet({ marker: selected, arrival: latest, overlays }: Pro
   const marker = useLastDefined(selected);
   const arrival = useLastDefined(latest);
   const [noting, setNoting] = useState<MarkerOverlay>();
-  if (!marker || !arrival)
+  if (!marker || !arrival) {
     return <Sheet standby open={false} modal={false} title="" onClose={overlays.close} />;
+  }
 
   const { stack, walked = [] } = arrival;
   const category = catalog.markerCategory(marker.categoryId);

@@ -38,7 +38,8 @@ export function NoQuests({ filter, query, onFilter }: Props) {
   const elsewhere = questLines(catalog, catalog.quests(), query).length > 0;
   const widen = (label: string) =>
     elsewhere && <Button compact kind="tinted" label={label} onPress={() => onFilter('All')} />;
-  if (query.state === 'ready')
+  if (query.state === 'ready') {
     return <NoMatches query={query}>{widen('Look in every quest')}</NoMatches>;
+  }
   return <EmptyState {...WORDS[elsewhere ? filter : 'All']}>{widen('Browse quests')}</EmptyState>;
 }

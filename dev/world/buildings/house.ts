@@ -79,8 +79,9 @@ export function house(plan: House): Drawing {
       ground.map((corner) => moved(corner, 11, 3)),
       SHADOW,
     );
-    if (stilts)
+    if (stilts) {
       pen.rod(polylines(ground.map((foot) => [foot, moved(foot, 0, -stilts)])), TIMBER, 2);
+    }
     onFace(pen, at(0, 0, 0), at(1, 0, 0), (span) => {
       pen.solid(upright(span / 2, 0, span, height), longWall);
       dress(pen, span, 7);

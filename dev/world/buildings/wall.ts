@@ -32,8 +32,9 @@ export function wall(
         pen.at(behind(depth), () => onFace(pen, start, end, draw));
       pen.stroke([moved(start, 6, 2), moved(end, 6, 2)], SHADOW, 12);
       layer(thickness, () => pen.stroke(outline, INK, 3.2));
-      for (const depth of range(thickness, 0))
+      for (const depth of range(thickness, 0)) {
         layer(depth, () => pen.fill(outline, facesSun ? shaded(stone, 0.25) : top));
+      }
       layer(0, (length) => {
         pen.solid(outline, facesSun ? stone : shaded(stone, 0.24));
         pen.within(outline, () => pen.stroke(masonry(0, length, 300), faded(INK, 0.3), 1.1));

@@ -66,8 +66,9 @@ function paintShelves(pen: Pen) {
 function paintRipples(pen: Pen) {
   const nearerThan = contoursOf((x, y) => -offshore(x, y), 8);
   for (const { out, strength, dashes } of RIPPLES) {
-    for (const ring of nearerThan(-out))
+    for (const ring of nearerThan(-out)) {
       pen.stroke(polyline(ring), faded(FOAM, strength), 3, dashes);
+    }
   }
 }
 

@@ -29,8 +29,9 @@ export function frozenGate(): Figure[] {
       '#6E97BC',
       1,
     );
-    for (const step of [2, 1, 0])
+    for (const step of [2, 1, 0]) {
       pen.solid(upright(0, 9 + step * 9, 130 + step * 22, 9), '#DCE7F3', '#46648A');
+    }
     pen.glow({ x: 0, y: -64 }, 190, '#7FE3FF', 0.45);
   };
   return [
