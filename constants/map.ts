@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 import { WHITE, withAlpha } from './colour';
-import { PARCHMENT } from './theme';
+import { accents, PARCHMENT } from './theme';
 import { face } from './type';
 
 const INK = '#2E2118';
@@ -14,6 +14,8 @@ export const mapColours = {
   rim: WHITE,
   shadow: withAlpha(INK, 0.24),
   ring: withAlpha(WHITE, 0.55),
+  /** Not the player's accent: green and blue are lost among the woods and the water. */
+  highlight: accents.ember.light.fill[1],
   nameplate: withAlpha(PAPER, 0.92),
   found: '#86E3A4',
   /** Not quite opaque, so that a coarser tile shows through. */

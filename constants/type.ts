@@ -65,3 +65,6 @@ export const lettering = {
 } satisfies Record<string, TextStyle>;
 
 export type Lettering = keyof typeof lettering;
+
+/** Titles are large already, so they follow the device's text size less far than small print. */
+export const GROWTH_LIMIT = { title: 1.3, print: 1.8 } as const;

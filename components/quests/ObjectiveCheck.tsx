@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Tap, Text, Tick } from '@/components/ui';
-import { space, TOUCH_TARGET } from '@/constants/metrics';
+import { corner, space, TOUCH_TARGET } from '@/constants/metrics';
 import { face, lettering } from '@/constants/type';
 import { useIsObjectiveDone } from '@/hooks/useQuests';
 import type { Objective } from '@/lib/schema';
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingVertical: space.sm,
+    borderRadius: corner.lg,
   },
   fixed: { minHeight: 2 * (lettering.strong.lineHeight + space.sm) },
   box: { alignItems: 'center', justifyContent: 'center' },

@@ -23,7 +23,7 @@ export function QuestsInProgress() {
           <Row
             leading={<Well glyph="flag-variant" colour={colours.done} />}
             title="No quests in progress"
-            detail="Tick a step to begin one."
+            detail="Tick an objective to begin."
             onPress={() => open({ name: 'Quests' })}
           />
         )}

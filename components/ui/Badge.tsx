@@ -26,7 +26,7 @@ export function Badge({ label, icon, tone = 'muted', colour, style, ...rest }: P
   return (
     <View style={[styles.badge, { backgroundColor: ground }, border, style]} {...rest}>
       {icon && <Icon name={icon} size="xs" colour={ink} />}
-      <Text variant="figure" colour={ink} numberOfLines={1} style={styles.label}>
+      <Text variant="figure" colour={ink} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.sm + space.hair,
     paddingVertical: space.xs,
-    borderRadius: corner.pill,
+    borderRadius: corner.lg,
   },
   label: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import type { Tone } from '@/constants/theme';
-import { lettering, type Lettering } from '@/constants/type';
+import { GROWTH_LIMIT, lettering, type Lettering } from '@/constants/type';
 
 import { useTheme } from './ThemeProvider';
 
@@ -13,8 +13,7 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
-/** Titles are large already, so they follow the device's text size less far than small print. */
-const growthLimit = (fontSize: number) => (fontSize > 20 ? 1.3 : 1.8);
+const growthLimit = (fontSize: number) => GROWTH_LIMIT[fontSize > 20 ? 'title' : 'print'];
 
 export function Text({ variant = 'body', tone = 'text', colour, centred, style, ...rest }: Props) {
   const { colours } = useTheme();

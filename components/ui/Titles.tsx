@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { GROWTH_LIMIT } from '@/constants/type';
+
 import { layout, useIsNarrow } from './layout';
 import { Text } from './Text';
 
@@ -26,7 +28,12 @@ export function Titles({ title = '', eyebrow, detail, large }: Props) {
         </Text>
       )}
       {title !== '' && (
-        <Text role="heading" variant={large ? 'display' : size} numberOfLines={4}>
+        <Text
+          role="heading"
+          variant={large ? 'display' : size}
+          numberOfLines={4}
+          maxFontSizeMultiplier={GROWTH_LIMIT.title}
+        >
           {title}
         </Text>
       )}

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
-import { useTheme } from '@/components/ui';
 import { mapColours, RING_WIDTH } from '@/constants/map';
 import { corner, duration } from '@/constants/metrics';
 
@@ -13,7 +12,6 @@ interface Props {
 }
 
 export function PinRing({ shape, emphasis }: Props) {
-  const { colours } = useTheme();
   const still = useReducedMotion();
   const radius = ringRadius(shape);
   return (
@@ -26,7 +24,7 @@ export function PinRing({ shape, emphasis }: Props) {
           top: shape.head.y - radius,
           width: 2 * radius,
           height: 2 * radius,
-          borderColor: emphasis === 'focused' ? colours.accentFill[1] : mapColours.rim,
+          borderColor: emphasis === 'focused' ? mapColours.highlight : mapColours.rim,
         },
         emphasis === 'selected' && !still && motion.opening,
       ]}

@@ -145,3 +145,18 @@ test('a private note is kept as it is typed', async ({ app, page }) => {
   await tapPin(page, 'forge');
   await expect(app.field('My note')).toHaveValue('<b>Bring</b> coal');
 });
+
+test('a tap on a focused pin opens it, and not a pin that it covers', async ({
+  app,
+  page,
+  host,
+}) => {
+  host.publish({
+    ...world,
+    markers: [marker('top', 'Sought', 4096, 4096), marker('under', 'Covered', 4096, 4112)],
+  });
+  await app.open('/map?focus=top');
+  const { x, y } = await middleOf(app.testId('marker-top'));
+  await tap(page, { x, y: y + 4 });
+  await expect(app.sheet('Sought')).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { useState, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Markdown } from '@/components/markdown/Markdown';
 import { RoundButton, useTheme } from '@/components/ui';
@@ -24,6 +24,8 @@ interface Props {
 export function Step({ ref, objective, number, next, guided, pointed, onLocate }: Props) {
   const { colours } = useTheme();
   const [chosen, setChosen] = useState<boolean>();
+  // Large text needs the width, and makes the row tall enough for one button over the other.
+  const largeText = useWindowDimensions().fontScale > 1.3;
   const unfolded = chosen ?? guided;
   const { text, details } = objective;
   return (
@@ -38,17 +40,23 @@ export function Step({ ref, objective, number, next, guided, pointed, onLocate }
     >
       <View style={styles.line}>
         <ObjectiveCheck objective={objective} number={number} next={next} style={styles.check} />
-        {Boolean(details) && (
-          <RoundButton
-            kind="bare"
-            icon={unfolded ? 'bulb' : 'bulb-outline'}
-            tone={unfolded ? 'accent' : 'muted'}
-            label={`Guidance: ${text}`}
-            aria-expanded={unfolded}
-            onPress={() => setChosen(!unfolded)}
+        <View style={!largeText && styles.line}>
+          {Boolean(details) && (
+            <RoundButton
+              kind="bare"
+              icon={unfolded ? 'bulb' : 'bulb-outline'}
+              tone={unfolded ? 'accent' : 'muted'}
+              label={`Guidance: ${text}`}
+              aria-expanded={unfolded}
+              onPress={() => setChosen(!unfolded)}
+            />
+          )}
+          <LocateButton
+            objective={objective}
+            active={pointed}
+            onPress={() => onLocate(objective)}
           />
-        )}
-        <LocateButton objective={objective} active={pointed} onPress={() => onLocate(objective)} />
+        </View>
       </View>
       {details ? (
         <Fold open={unfolded} style={styles.guidance}>

@@ -2,6 +2,7 @@ import partition from 'lodash/partition';
 
 import { useTheme } from '@/components/ui';
 import { readableOn, WHITE } from '@/constants/colour';
+import { mapColours } from '@/constants/map';
 import { useCatalog } from '@/hooks/useCatalog';
 import { questMarkers, type StepAtMarker } from '@/lib/quests';
 import type { ExtraPin, MapPin, PinLook } from '@/map/types';
@@ -26,7 +27,7 @@ export function useStepPins(questId: string, steps: ReadonlyMap<string, StepAtMa
   const lookOf = ({ id }: MapPin): PinLook => {
     const { done, number } = steps.get(id) ?? {};
     // The map is daylight art in both themes, and what a pin carries is white.
-    const colour = readableOn(done ? colours.done : colours.accentFill[1], WHITE);
+    const colour = readableOn(done ? colours.done : mapColours.highlight, WHITE);
     return { colour, icon: 'check-bold', text: done ? undefined : String(number) };
   };
   const extraPins = unmerged.map((marker): ExtraPin => {

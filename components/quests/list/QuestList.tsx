@@ -59,7 +59,9 @@ export function QuestList() {
 
 function QuestHeading({ heading, members }: Heading<Quest>) {
   const completed = useCompletedCount(members);
-  return <GroupHeading title={heading} tally={`${formatShare(completed, members.length)} done`} />;
+  return (
+    <GroupHeading title={heading} tally={`${formatShare(completed, members.length)} completed`} />
+  );
 }
 
 const styles = StyleSheet.create({

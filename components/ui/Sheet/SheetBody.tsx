@@ -1,9 +1,11 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import clamp from 'lodash/clamp';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space, stroke } from '@/constants/metrics';
+import { GROWTH_LIMIT } from '@/constants/type';
 import { takeFocus } from '@/platform/keyboardFocus';
 
 import { useFootGap } from '../layout';
@@ -21,7 +23,7 @@ export interface SheetBodyProps extends SheetHeading {
   modal?: boolean;
   /** False when the child is a `SheetList`, which scrolls by itself. */
   scrolls?: boolean;
-  /** The share of the screen's height that it may cover. */
+  /** The share of the screen's height that it may cover. Large text gets more. */
   maxCover?: number;
   onHeight?: (height: number) => void;
 }
@@ -41,7 +43,8 @@ export function SheetBody({
   const { top } = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
   const footGap = useFootGap();
-  const maxHeight = Math.min(screen.height * maxCover, screen.height - top - keyboard - space.sm);
+  const cover = maxCover * clamp(useWindowDimensions().fontScale, 1, GROWTH_LIMIT.title);
+  const maxHeight = Math.min(screen.height * cover, screen.height - top - keyboard - space.sm);
   // Lines mark the edges behind which the content scrolls.
   const [overflows, setOverflows] = useState(false);
   const edge = <View style={[styles.edge, overflows && { backgroundColor: colours.border }]} />;
