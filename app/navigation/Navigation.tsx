@@ -1,10 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { clearInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { RecordsNotices } from '@/components/saved/RecordsNotices';
-import { ConfirmProvider, useTheme } from '@/components/ui';
+import { ConfirmProvider, SheetHost, useTheme } from '@/components/ui';
 
 import { linking, stateShowing } from './linking';
 import { Tabs } from './Tabs';
@@ -23,9 +22,9 @@ export function Navigation({ ignoreLink }: { ignoreLink: boolean }) {
       documentTitle={{ formatter: (_, route) => (route ? `${route.name} · Wildmark` : 'Wildmark') }}
     >
       <ConfirmProvider>
-        <Portal.Host>
+        <SheetHost>
           <Tabs />
-        </Portal.Host>
+        </SheetHost>
       </ConfirmProvider>
       <RecordsNotices />
     </NavigationContainer>

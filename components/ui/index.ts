@@ -24,6 +24,7 @@ export { SearchField } from './SearchField';
 export { SectionTitle } from './SectionTitle';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet/Sheet';
+export { SheetHost } from './Sheet/SheetHost';
 export { SheetList } from './Sheet/SheetParts';
 export { Stepper } from './Stepper';
 export { Stressed } from './Stressed';

@@ -22,7 +22,8 @@ async function openMap(start = openApp) {
 }
 
 const pinSize = (id: string) => {
-  const { width, height } = StyleSheet.flatten(screen.getByTestId(`marker-${id}`).props.style);
+  const pin = screen.getByTestId(`marker-${id}`, { includeHiddenElements: true });
+  const { width, height } = StyleSheet.flatten(pin.props.style);
   return { width, height };
 };
 const sheetGone = () => waitFor(() => expect(screen.queryByLabelText('Close')).toBeNull());
@@ -34,7 +35,7 @@ it('acceptance check 3: hiding Chests in the filter leaves no chest on the map',
   fireEvent.press(
     within(screen.getByLabelText('Categories')).getByRole('checkbox', { name: 'Chests' }),
   );
-  await settle();
+  await press('button', 'Close');
   expect(screen.queryAllByTestId(/^marker-chest/)).toHaveLength(0);
   expect(screen.getByTestId('marker-den')).toBeOnTheScreen();
 });
@@ -105,4 +106,13 @@ it('gives the back button to the sheet first, and then lets go of it', async () 
   await act(async () => expect(onBack()).toBe(true));
   await sheetGone();
   expect(remove).toHaveBeenCalledTimes(1);
+});
+
+it('hides the screen from a screen reader under a modal sheet, but not under the Marker sheet', async () => {
+  await openMap();
+  await press('button', 'Map Settings');
+  expect(screen.queryByLabelText('Search the map')).toBeNull();
+  await press('button', 'Close');
+  await tapPin('chest-1');
+  expect(screen.getByLabelText('Search the map')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useToastClearance } from '../Toast/ToastProvider';
 import { useBackButton } from '../useBackButton';
 import { SheetFrame, type SheetProps } from './SheetFrame';
+import { useCoverScreens } from './SheetHost';
 
 interface Props extends SheetProps {
   /** Keeps the empty frame mounted while closed, so that it rises without waiting for a layout. */
@@ -21,6 +22,7 @@ export function Sheet({ standby, ...props }: Props) {
   const [filled, setFilled] = useState(false);
   if (props.open && !filled) setFilled(true);
   useBackButton(props.open, props.onClose);
+  useCoverScreens(props.open && inFront && props.modal !== false);
   useToastClearance(props.open && inFront, { bottom: useSafeAreaFrame().height });
 
   if (!filled && !standby) return null;

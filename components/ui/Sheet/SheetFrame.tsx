@@ -47,9 +47,12 @@ export function SheetFrame({
   const { top } = useSafeAreaInsets();
   const inSight = filled && inFront;
 
+  // gorhom ignores this until it is laid out. Later heights it follows by itself, and on a phone a
+  // second request could aim at the height before, which it would take for closing.
+  const isMeasured = height !== LIKELY_HEIGHT;
   useEffect(() => {
     if (open) sheet.current?.snapToIndex(0);
-  }, [open, height]);
+  }, [open, isMeasured]);
 
   // A timer, as gorhom reports nothing for a sheet that is closed before it has risen.
   const sunk = useEffectEvent(onSunk);
@@ -64,7 +67,7 @@ export function SheetFrame({
   return (
     <View
       aria-hidden={!inSight}
-      accessibilityViewIsModal={modal && inSight}
+      collapsable={false}
       style={[
         StyleSheet.absoluteFill,
         open && inFront ? layout.seeThrough : styles.untouchable,
