@@ -6,7 +6,7 @@ import { marker, world } from '../fixtures/world';
 import { standIn } from '../standIn';
 import { resetDevice } from '../support/device';
 import { layOutMap, longPressMap, tapPin } from '../support/mapGestures';
-import { goTo, openApp, press, restartApp, settle, typeInto } from '../support/renderApp';
+import { goTo, openApp, press, restartApp, typeInto } from '../support/renderApp';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
