@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { watchOtherTabs } from '@/platform/otherTabs';
 import { storage } from '@/test/fakes/recordStorage';
 import { idle, ids, launch, quit, relaunch } from '@/test/support/records';
@@ -213,6 +215,20 @@ describe('two tabs', () => {
     left.dispatch(toggleFound(a));
     right.dispatch(toggleFound(b));
     expect(found(await relaunch())).toEqual([a, b].sort());
+  });
+
+  it.each([
+    ['put back a change that the other wrote over in the same moment', { [`#${b}`]: 1 }, [a, b]],
+    ['let the other take a change back at once', {}, []],
+  ])('%s', async (_, written, kept) => {
+    const left = await launch();
+    const tellLeft = watchOtherTabs.mock.calls[0][0];
+    left.dispatch(toggleFound(a));
+    await idle();
+    await AsyncStorage.setItem(keyFor(a), JSON.stringify(written));
+    tellLeft(keyFor(a));
+    await jest.advanceTimersByTimeAsync(100);
+    expect(found(await relaunch())).toEqual(kept.sort());
   });
 
   it("show each other's changes beside their own unsaved ones", async () => {

@@ -17,11 +17,17 @@ function byAddress<Held>(tables: Readonly<Record<string, Readonly<Record<string,
 
 const addressesOf = (records: Records) => byAddress(records).map(([address]) => address);
 
+/** A browser tab can go this long without seeing what another has written. */
+const UNSEEN_MS = 300;
+
 /** Knows how a store and storage differ, and carries the difference either way when asked. */
 export function createMirror(store: AppStore) {
   const write = createWriter();
   const unsaved = new Map<Address, BucketPatch>();
   let unread: Set<Address> | 'all' = 'all';
+  let lastSave = { at: 0, changes: new Map<Address, BucketPatch>() };
+  /** Saved changes whose rows another tab wrote at the same moment. */
+  const crossed = new Map<Address, BucketPatch>();
 
   function noteUnsaved(address: Address, patch: BucketPatch) {
     unsaved.set(address, { ...unsaved.get(address), ...patch });
@@ -32,10 +38,15 @@ export function createMirror(store: AppStore) {
     const buckets: Buckets = {};
     for (const [address, row] of rows) {
       const { path = '', number = '' } = splitAddress(address) ?? {};
-      const bucket = patched(row.bucket, unsaved.get(address) ?? EMPTY);
-      if (!isEqual(bucket, records[path]?.[number] ?? null)) {
-        (buckets[path] ??= {})[number] = bucket;
+      const shown = records[path]?.[number] ?? null;
+      const own = crossed.get(address);
+      crossed.delete(address);
+      // A tab that changed only these same records meant to. Any other wrote over them unawares.
+      if (own && !isEqual(patched(row.bucket, own), shown)) {
+        unsaved.set(address, { ...own, ...unsaved.get(address) });
       }
+      const bucket = patched(row.bucket, unsaved.get(address) ?? EMPTY);
+      if (!isEqual(bucket, shown)) (buckets[path] ??= {})[number] = bucket;
       if (row.damaged) {
         // Writing a damaged row sets its text aside first.
         noteUnsaved(address, EMPTY);
@@ -53,6 +64,11 @@ export function createMirror(store: AppStore) {
     changedElsewhere(addresses: readonly Address[] | 'all') {
       if (addresses === 'all' || unread === 'all') unread = 'all';
       else for (const address of addresses) unread.add(address);
+      if (addresses === 'all' || Date.now() - lastSave.at > UNSEEN_MS) return;
+      for (const address of addresses) {
+        const own = lastSave.changes.get(address);
+        if (own) crossed.set(address, own);
+      }
     },
 
     async load() {
@@ -75,6 +91,7 @@ export function createMirror(store: AppStore) {
       if (unsaved.size === 0) return;
       const saving = new Map(unsaved);
       await write(saving);
+      lastSave = { at: Date.now(), changes: saving };
       for (const [address, patch] of saving) {
         if (unsaved.get(address) === patch) unsaved.delete(address);
       }
