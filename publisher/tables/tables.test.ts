@@ -93,7 +93,6 @@ test.each([
   ['markers.csv', lines(HEADER, 'Well,Places,1,2,no,#REF!'), /description: A formula has failed/],
   ['markers.csv', lines(`${HEADER},`, `${CAFE},7`), /^warning: .* row 2, column 7: .* no header/],
   ['markers.csv', lines(`${HEADER},regoin`, `${CAFE},Fen`), /^warning: .* Did you mean "region"/],
-  ['marker.csv', CLEAN, /^warning: marker.csv: .* not read. Did you mean "markers"/],
   ['markers.xlsx', 'PK', /^error: markers.xlsx: .* as CSV/],
   [
     'markers.json',
@@ -104,6 +103,12 @@ test.each([
   ['markers.json', ['Well'], /row 1: Expected an object/],
 ])('%s, broken in way %#, gets one message that names the cause', async (file, data, message) => {
   expect(await problemsOf({ [file]: data })).toEqual([expect.stringMatching(message)]);
+});
+
+test('a misnamed table beside the others is pointed out', async () => {
+  expect(await problemsOf({ 'marker.csv': CLEAN, 'quests.json': [{ name: 'A' }] })).toEqual([
+    expect.stringMatching(/^warning: marker.csv: .* not read. Did you mean "markers"/),
+  ]);
 });
 
 test('a table may be a folder, whose files name the categories', async () => {
