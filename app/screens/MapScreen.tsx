@@ -20,12 +20,14 @@ export function MapScreen() {
   const focus = useMapFocus(request);
   // "Next steps" has a chip of its own, which names it and clears it.
   const namedFocus = request.steps ? undefined : focus;
+  const places = focus?.ownPins ?? focus?.markers ?? [];
   const controls = useControlInsets({
     focusBar: Boolean(namedFocus),
     tray: Boolean(request.plan ?? request.steps),
+    sideButtons: places.length > 1 && request.x === undefined,
   });
   const { map, overlay, marker, ownPin, insets, overlays } = useOverlays(request, controls);
-  const view = useRequestedView(map, request, focus?.ownPins ?? focus?.markers ?? [], controls);
+  const view = useRequestedView(map, request, places, controls);
   const moving = overlay?.kind === 'ownPin' && overlay.mode === 'move' ? overlay : undefined;
   const selectedId = (marker ?? ownPin)?.id;
   const touches = useMapTouches(overlays, moving);

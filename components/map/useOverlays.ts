@@ -39,7 +39,9 @@ export function useOverlays(request: MapRequest, controls: Insets) {
   if ((selection && !selected) || stackIsGone) setOverlay(undefined);
   if (!selected && sheetHeight > 0) setSheetHeight(0);
 
-  const insets = { ...controls, bottom: Math.max(controls.bottom, sheetHeight) };
+  const insets = selected
+    ? { ...controls, right: 0, bottom: Math.max(controls.bottom, sheetHeight) }
+    : controls;
 
   // Runs again once the sheet has been measured, which is a moment after the selection.
   const keepInSight = useEffectEvent(() => {

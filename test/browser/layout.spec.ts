@@ -47,3 +47,14 @@ test('the Marker sheet shows all of a long name, and its coordinates', async ({
     (await edges(app.button('Open entry'))).top,
   );
 });
+
+test('pins that are fitted into view keep clear of the zoom buttons', async ({ app, host }) => {
+  host.publish({
+    ...world,
+    markers: [marker('west', 'West', 3000, 3000), marker('east', 'East', 5000, 4500)],
+  });
+  await app.open('/map?focus=west,east');
+  expect((await edges(app.testId('marker-east'))).right).toBeLessThan(
+    (await edges(app.button('Zoom in'))).left,
+  );
+});

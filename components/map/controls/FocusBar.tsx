@@ -1,4 +1,4 @@
-import { Appear, Banner, Chip, layout, useToast } from '@/components/ui';
+import { Appear, Banner, Chip, layout, useIsNarrow, useToast } from '@/components/ui';
 import { useFoundCount } from '@/hooks/useFound';
 import { useAppDispatch } from '@/hooks/useStore';
 import { countOf, formatCount } from '@/lib/format';
@@ -17,6 +17,7 @@ interface Props {
 /** Names what is highlighted, clears it, and marks all of it as found. */
 export function FocusBar({ focus, request, onClear }: Props) {
   const dispatch = useAppDispatch();
+  const narrow = useIsNarrow();
   const toast = useToast();
   const { found, total } = useFoundCount(focus.markers);
   const count = (focus.ownPins ?? focus.markers).length;
@@ -54,7 +55,13 @@ export function FocusBar({ focus, request, onClear }: Props) {
       />
       {total > 1 && found < total && !stillAhead && (
         <View>
-          <Chip surface="floating" icon="checkmark-done" label="Mark all found" onPress={markAll} />
+          <Chip
+            surface="floating"
+            icon="checkmark-done"
+            label={narrow ? 'Mark all' : 'Mark all found'}
+            aria-label="Mark all found"
+            onPress={markAll}
+          />
         </View>
       )}
     </Appear>
