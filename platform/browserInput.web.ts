@@ -28,9 +28,9 @@ export function takeBrowserInput(view: View | null, { onWheel, onKey }: BrowserL
   element.addEventListener('wheel', turn, { passive: false, signal });
   element.addEventListener('keydown', press, { signal });
   // Nothing above the view has a use for its drags, yet React would work on each of their moves.
-  for (const type of ['touchmove', 'pointermove']) {
-    element.addEventListener(type, (event) => event.stopPropagation(), { passive: true, signal });
-  }
+  const stop = (event: Event) => element.contains(event.target as Node) && event.stopPropagation();
+  element.addEventListener('pointermove', stop, { signal });
+  window.addEventListener('touchmove', stop, { capture: true, passive: true, signal });
   // Otherwise a click follows each tap, and lands on whatever the tap has opened.
   element.addEventListener('touchend', (event) => event.cancelable && event.preventDefault(), {
     signal,

@@ -1,14 +1,14 @@
-import { Image } from 'expo-image';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { mapColours } from '@/constants/map';
 import { TILE_SIZE, tilePath } from '@/lib/geometry';
+import { TileImage } from '@/platform/TileImage';
 
 import type { ShownTile, TileSet } from './tileSet';
 
-/** Tiles overlap by this many points, or their smoothed edges would show as seams between levels. */
-const BLEED = 0.75;
+/** Tiles overlap a little, or their smoothed edges would show as seams between levels. */
+const SIDE = TILE_SIZE + 0.75;
 
 // Memoised by hand: the compiler cannot skip the unchanged items of a list.
 export const Tile = memo(function Tile({
@@ -22,22 +22,17 @@ export const Tile = memo(function Tile({
   const place = { left: x * TILE_SIZE, top: y * TILE_SIZE };
   if (!uri) return <View testID="missing-tile" style={[styles.missing, place]} />;
   return (
-    <Image
+    <TileImage
       testID={`tile-${tilePath(address)}`}
-      source={uri}
-      alt=""
-      contentFit="fill"
-      cachePolicy="memory"
-      loading="eager"
+      uri={uri}
+      place={{ ...place, width: SIDE, height: SIDE }}
       onDisplay={() => tileSet.markDrawn(address)}
       onError={() => tileSet.markBroken(address)}
-      style={[styles.picture, place]}
     />
   );
 });
 
 const styles = StyleSheet.create({
-  picture: { position: 'absolute', width: TILE_SIZE + BLEED, height: TILE_SIZE + BLEED },
   missing: {
     position: 'absolute',
     width: TILE_SIZE,

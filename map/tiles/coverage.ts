@@ -3,23 +3,23 @@ import sortBy from 'lodash/sortBy';
 import { TILE_SIZE, type TileAddress } from '@/lib/geometry';
 
 import { scaleAt, visibleBox, type Frame } from '../camera/projection';
-import { clamp, distance, middleOf, type Box } from '../plane';
+import { clamp, distance, encloses, middleOf, type Box } from '../plane';
 import type { Camera } from '../types';
 
 /** The first and last columns and rows of one level. */
 export interface TileRange extends Box {
   z: number;
+  /** It only tides a zoom over, so finer tiles that are drawn stay on top of it. */
+  passing?: boolean;
 }
 
 /** Tiles this many points outside the view are loaded ahead of a pan. */
 const LOOK_AHEAD = 32;
 
-/** The tiles that a camera needs, none of them outside the map. */
-export function tileRange(camera: Camera, frame: Frame, pixelRatio: number): TileRange {
+function rangeAt(level: number, camera: Camera, frame: Frame): TileRange {
   'worklet';
   const { map } = frame;
-  // A dense screen shows a stretched tile's blur sooner, so it changes to the finer level sooner.
-  const z = clamp(Math.round(camera.zoom + (pixelRatio >= 2 ? 0.25 : 0)), 0, map.maxZoom);
+  const z = clamp(level, 0, map.maxZoom);
   const span = TILE_SIZE / scaleAt(z, map);
   const { left, top, right, bottom } = visibleBox(camera, frame, LOOK_AHEAD);
   return {
@@ -29,6 +29,21 @@ export function tileRange(camera: Camera, frame: Frame, pixelRatio: number): Til
     right: Math.ceil(Math.min(right, map.width) / span) - 1,
     bottom: Math.ceil(Math.min(bottom, map.height) / span) - 1,
   };
+}
+
+/** The tiles that a camera needs, none of them outside the map. */
+export function tileRange(camera: Camera, frame: Frame, pixelRatio: number): TileRange {
+  'worklet';
+  // A dense screen shows a stretched tile's blur sooner, so it changes to the finer level sooner.
+  return rangeAt(Math.round(camera.zoom + (pixelRatio >= 2 ? 0.25 : 0)), camera, frame);
+}
+
+/** In mid-zoom: the last range for as long as it will do, and then a level that takes few tiles. */
+export function passingRange(camera: Camera, frame: Frame, last: TileRange): TileRange {
+  'worklet';
+  const level = Math.floor(camera.zoom + 0.1);
+  if (last.z >= level && encloses(last, rangeAt(last.z, camera, frame))) return last;
+  return { ...rangeAt(level, camera, frame), passing: true };
 }
 
 /** From the centre out. */

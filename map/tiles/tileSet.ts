@@ -22,6 +22,7 @@ interface Tile {
 export function createTileSet(pictures: PictureSource, onChange: (shown: ShownTile[]) => void) {
   const tiles = new Map<string, Tile>();
   let needed: TileAddress[] = [];
+  let passing = false;
   let published = '';
 
   function load(tile: Tile) {
@@ -60,7 +61,7 @@ export function createTileSet(pictures: PictureSource, onChange: (shown: ShownTi
   function coversGap({ address, state }: Tile, level: number, kept: Set<Tile>): boolean {
     if (state !== 'drawn' || address.z <= level) return false;
     const under = tiles.get(tilePath(ancestorOf(address, level)));
-    return under !== undefined && kept.has(under) && under.state !== 'drawn';
+    return under !== undefined && kept.has(under) && (passing || under.state !== 'drawn');
   }
 
   function refresh() {
@@ -85,6 +86,7 @@ export function createTileSet(pictures: PictureSource, onChange: (shown: ShownTi
   return {
     show(range: TileRange) {
       needed = tilesIn(range);
+      passing = range.passing ?? false;
       refresh();
     },
     /** Failed tiles stay parchment while they are tried again. */

@@ -1,6 +1,6 @@
 import { tilePath } from '@/lib/geometry';
 
-import { tileRange, tilesIn } from './coverage';
+import { passingRange, tileRange, tilesIn } from './coverage';
 import { createTileSet } from './tileSet';
 
 const square = { width: 8192, height: 8192, maxZoom: 5 };
@@ -27,6 +27,16 @@ describe('the tiles that a camera needs', () => {
     ['a deep map', { width: 65536, height: 65536, maxZoom: 8 }, 65536, 0, 8, '8/255/0'],
   ])('%s', (_, map, x, y, zoom, keys) => {
     expect(needed(map, x, y, zoom).sort().join(' ')).toBe(keys);
+  });
+
+  it.each([
+    ['keeps its tiles on the way in', 3.8, 3],
+    ['moves on a level once they are twice their size', 4, 4],
+    ['takes the coarser level as soon as the way out needs more', 2.3, 2],
+  ])('in mid-zoom %s', (_, zoom, level) => {
+    const frame = { map: { width: 8192, height: 8192, maxZoom: 5 }, width: 320, height: 400 };
+    const before = tileRange({ x: 4096, y: 4096, zoom: 3 }, frame, 2);
+    expect(passingRange({ x: 4096, y: 4096, zoom }, frame, before).z).toBe(level);
   });
 
   it('starts at the centre', () => {
@@ -98,6 +108,17 @@ describe('a tile’s life', () => {
     expect(tiles.shown()).toEqual(['3/0/0', '3/1/0']);
     await tiles.draw('2/0/0');
     expect(tiles.shown()).toEqual(['2/0/0']);
+  });
+
+  it('keeps finer tiles over drawn ones until a zoom has ended', async () => {
+    const tiles = setUp();
+    tiles.view(3, 0);
+    await tiles.draw('0/0/0', '3/0/0');
+    tiles.show({ z: 2, left: 0, right: 0, top: 0, bottom: 0, passing: true });
+    await tiles.draw('2/0/0');
+    expect(tiles.shown()).toEqual(['0/0/0', '2/0/0', '3/0/0']);
+    tiles.view(2, 0);
+    expect(tiles.shown()).toEqual(['0/0/0', '2/0/0']);
   });
 
   it('draws parchment over the nearest coarser tile to be had, until a retry succeeds', async () => {

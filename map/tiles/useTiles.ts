@@ -8,11 +8,15 @@ import type { PictureSource } from '@/lib/pictures';
 import type { Frame } from '../camera/projection';
 import type { Rig } from '../camera/rig';
 import { encloses } from '../plane';
-import { tileRange, type TileRange } from './coverage';
+import { passingRange, tileRange, type TileRange } from './coverage';
 import { createTileSet, type ShownTile } from './tileSet';
 
 /** The tiles to mount, following the camera. Failed ones are tried again wherever it next rests. */
-export function useTiles({ camera, lastRest }: Rig, frame: Frame, pictures: PictureSource) {
+export function useTiles(
+  { camera, zooming, lastRest }: Rig,
+  frame: Frame,
+  pictures: PictureSource,
+) {
   const [shown, setShown] = useState<ShownTile[]>([]);
   const tileSet = useMemo(() => createTileSet(pictures, setShown), [pictures]);
   const { show, retry, clear } = tileSet;
@@ -26,10 +30,12 @@ export function useTiles({ camera, lastRest }: Rig, frame: Frame, pictures: Pict
   }, [show, camera, frame, pixelRatio, reported]);
 
   useAnimatedReaction(
-    () => tileRange(camera.get(), frame, pixelRatio),
-    (range) => {
+    () => ({ now: camera.get(), midZoom: zooming.get() }),
+    ({ now, midZoom }) => {
       const last = reported.get();
-      if (last?.z === range.z && encloses(last, range)) return;
+      const range =
+        last && midZoom ? passingRange(now, frame, last) : tileRange(now, frame, pixelRatio);
+      if (last?.z === range.z && last.passing === range.passing && encloses(last, range)) return;
       reported.set(range);
       scheduleOnRN(show, range);
     },
