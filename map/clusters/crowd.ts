@@ -22,7 +22,7 @@ const SPACINGS_KEPT = 8;
 const MOST_KEPT_APART = 30;
 
 /** In map pixels: so close that even at the last zoom one pin hides the other. */
-const SAME_SPOT = 8;
+export const SAME_SPOT = 8;
 
 /** Groups a few pins, merging only those on one spot. */
 function keepApart(index: PinIndex, numbers: number[]) {

@@ -6,8 +6,9 @@ import type { Point } from '@/lib/geometry';
 import type { Move } from '../camera/aim';
 import { toScreen, type Frame } from '../camera/projection';
 import { layoutZoom } from '../camera/region';
+import { SAME_SPOT } from '../clusters/crowd';
 import { groupPins } from '../clusters/grouping';
-import { boxAround, middleOf } from '../plane';
+import { boxAround, distance, middleOf } from '../plane';
 import type { Camera } from '../types';
 import { drawnMarks, shapeFor, spacingFor, type Arrangement, type Cast } from './arrange';
 import type { Mark } from './marks';
@@ -27,7 +28,11 @@ export function markAt(spot: Point, camera: Camera, frame: Frame, arrangement: A
   });
   // A ringed pin may lie over others, which must not take a tap on its head.
   const onTop = hits.filter(({ covers }) => covers);
-  return minBy(onTop.length > 0 ? onTop : hits, 'away')?.mark;
+  const nearest = minBy(onTop.length > 0 ? onTop : hits, 'away')?.mark;
+  if (nearest?.emphasis !== 'selected') return nearest;
+  // Pins of different kinds never merge, so a second tap is the way to one that lies underneath.
+  const isBeneath = (mark: Mark) => mark !== nearest && distance(mark, nearest) < SAME_SPOT;
+  return hits.find(({ mark }) => isBeneath(mark))?.mark ?? nearest;
 }
 
 /** The move that splits a cluster, a whole level at a time. There is none for pins on one spot. */

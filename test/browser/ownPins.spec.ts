@@ -1,5 +1,5 @@
 import { expect, test } from './support/app';
-import { longPress, mapAtRest, tap } from './support/touch';
+import { longPress, mapAtRest, tap, tapPin } from './support/touch';
 
 test('a pin is dropped, edited, found again, filtered, moved, deleted and brought back', async ({
   app,
@@ -42,4 +42,15 @@ test('a pin is dropped, edited, found again, filtered, moved, deleted and brough
   await expect(pin).toHaveCount(0);
   await app.button('Undo').tap();
   await expect(pin).toHaveAccessibleName('Base camp');
+});
+
+test('a pin dropped on a marker leaves both within reach', async ({ app, page }) => {
+  await app.open('/map?x=4096&y=4096&z=4');
+  await mapAtRest(page);
+  await app.button('Drop a pin').tap();
+  await app.button('Done').tap();
+  await tapPin(page, 'vein-1');
+  await expect(app.sheet('Iron Vein')).toBeVisible();
+  await tapPin(page, 'vein-1');
+  await expect(app.sheet('My pin')).toBeVisible();
 });

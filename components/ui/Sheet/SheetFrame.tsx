@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Easing, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, duration, space } from '@/constants/metrics';
@@ -25,7 +25,14 @@ interface Props extends SheetProps {
 }
 
 const DRAG_SLOP: [number, number] = [-space.sm, space.sm];
-const GLIDE = { duration: duration.normal, easing: Easing.out(Easing.cubic) };
+const GLIDE = {
+  duration: duration.normal,
+  // It starts a frame in, or the first frame after a tap would show no sheet.
+  easing: (time: number) => {
+    'worklet';
+    return 1 - (0.93 * (1 - time)) ** 3;
+  },
+};
 /** It sets off for this height, and changes course once its content has been measured. */
 const LIKELY_HEIGHT = 300;
 
