@@ -2,7 +2,7 @@ module.exports = {
   entry: [
     '{babel,metro}.config.js',
     // Metro picks these in place of their phone twins.
-    'platform/*.web.ts',
+    'platform/*.web.{ts,tsx}',
     // These are bundled or loaded by their paths.
     'platform/serviceWorker.ts',
     'publisher/main.ts',

@@ -9,7 +9,7 @@ import { cameraShowing, clearBox, scaleAt, toMap, toScreen, type Stage } from '.
 /** A wish for the camera, as plain data that can cross to the UI thread or wait for a layout. */
 export type Move =
   | { kind: 'centre'; point: Point; zoom?: number }
-  | { kind: 'fit'; box: Box }
+  | { kind: 'fit'; box: Box; first: Point }
   | { kind: 'reveal'; point: Point }
   | { kind: 'zoom'; levels: number; spot?: Point }
   | { kind: 'pan'; by: Point };
@@ -60,7 +60,8 @@ export function aim(move: Move, from: Camera, stage: Stage): Camera {
       return centre({ left: x, top: y, right: x, bottom: y }, move.zoom ?? from.zoom, stage);
     }
     case 'fit':
-      return fit(move.box, stage);
+      // Even zoom 0 may not hold the box, whose middle can be empty.
+      return reveal(move.first, fit(move.box, stage), stage);
     case 'reveal':
       return reveal(move.point, from, stage);
     case 'zoom': {

@@ -88,12 +88,17 @@ describe('clamping', () => {
 });
 
 describe('moves', () => {
-  it('fits any points into the clear part, at zoom 4 or less', () => {
+  it('fits any points into the clear part at zoom 4 or less, and the first where no zoom holds all', () => {
     fc.assert(
       fc.property(fc.array(points(0, 1), { minLength: 1 }), stages, (shares, stage) => {
         const wanted = shares.map((share) => onMap(share, stage));
-        const camera = aim({ kind: 'fit', box: boxAround(wanted) }, overview(stage), stage);
+        const camera = aim(
+          { kind: 'fit', box: boxAround(wanted), first: wanted[0] },
+          overview(stage),
+          stage,
+        );
         expect(camera.zoom).toBeLessThanOrEqual(4);
+        expectClear(wanted[0], camera, stage);
         if (camera.zoom > 0) wanted.forEach((point) => expectClear(point, camera, stage));
       }),
     );

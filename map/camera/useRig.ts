@@ -18,7 +18,8 @@ type Options = Pick<WorldMapProps, 'extent' | 'insets' | 'initialView' | 'zoomLi
 const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
 
 function fitting(points: readonly Point[], map: MapExtent): Move {
-  return { kind: 'fit', box: boxAround(points.map((point) => clampToMap(point, map))) };
+  const onMap = points.map((point) => clampToMap(point, map));
+  return { kind: 'fit', box: boxAround(onMap), first: onMap[0]! };
 }
 
 function openingCamera(view: InitialView | undefined, stage: Stage): Camera {
