@@ -8,7 +8,7 @@ const config = getDefaultConfig(__dirname);
 // These settings are compiled into the code, yet Metro's cache takes no notice of them.
 config.cacheVersion = JSON.stringify(
   Object.entries(process.env)
-    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .filter(([name, value]) => value && name.startsWith('EXPO_PUBLIC_'))
     .sort(),
 );
 

@@ -1,14 +1,11 @@
-import { cpSync, rmSync } from 'node:fs';
+import { cpSync } from 'node:fs';
 
 import { buildSampleWorld } from '../world/build';
-import { exportWeb } from './exportWeb';
+import { exportWebTo } from './exportWeb';
 
 async function buildWeb() {
-  const app = await exportWeb();
-  const content = await buildSampleWorld();
-  rmSync('dist', { recursive: true, force: true });
-  cpSync(app, 'dist', { recursive: true });
-  cpSync(content, 'dist/content', { recursive: true });
+  await exportWebTo('dist');
+  cpSync(await buildSampleWorld(), 'dist/content', { recursive: true });
   console.log(
     'The site is in dist/. Serve index.html for any path outside /content/ that is no file.',
   );

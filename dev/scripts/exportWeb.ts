@@ -1,5 +1,3 @@
-import pickBy from 'lodash/pickBy';
-
 import { run } from './run';
 import { writeServiceWorker } from './serviceWorker';
 import { unlessUnchanged } from './unlessUnchanged';
@@ -7,19 +5,23 @@ import { unlessUnchanged } from './unlessUnchanged';
 export const WEB_BUILD = '.cache/web';
 
 const FOLDERS = 'app assets components constants content hooks lib map platform public store';
-const FILES =
-  'index.ts app.json app.config.js babel.config.js metro.config.js package-lock.json .env .env.local';
+const FILES = 'index.ts app.json app.config.js babel.config.js metro.config.js package-lock.json';
 
-/** The production web app, without any content. Returns its folder. */
+/** Exports the production web app, without any content. */
+export async function exportWebTo(folder: string, settings: Record<string, string> = {}) {
+  const command = `expo export --platform web --output-dir ${folder}`;
+  if (!run(command, { EXPO_OFFLINE: '1', ...settings })) throw new Error('The web export failed.');
+  await writeServiceWorker(folder);
+}
+
+/**
+ * The build that tests, benchmarks and previews share. It reads the content beside it, whatever host
+ * the environment or a .env file names. Returns its folder.
+ */
 export async function exportWeb(): Promise<string> {
   const inputs = `${FOLDERS} ${FILES} dev/scripts/serviceWorker.ts`.split(' ');
-  const settings = pickBy(process.env, (_, name) => name.startsWith('EXPO_PUBLIC_'));
-  await unlessUnchanged({ output: WEB_BUILD, inputs, settings }, async () => {
-    if (!run(`expo export --platform web --output-dir ${WEB_BUILD}`, { EXPO_OFFLINE: '1' })) {
-      throw new Error('The web export failed.');
-    }
-    await writeServiceWorker(WEB_BUILD);
-  });
+  const unset = { EXPO_PUBLIC_MANIFEST_URL: '', EXPO_PUBLIC_CONTENT_SOURCE: '' };
+  await unlessUnchanged({ output: WEB_BUILD, inputs }, () => exportWebTo(WEB_BUILD, unset));
   return WEB_BUILD;
 }
 

@@ -3,7 +3,7 @@ import './buildCommand';
 
 import { cpSync, rmSync } from 'node:fs';
 
-import { OWN_ORIGIN, PACKED } from '@/publisher/preview/builtIn';
+import { PACKED } from '@/publisher/preview/builtIn';
 
 // An install from git never runs `prepack`. It runs this twice, and sets the second variable only
 // in the run that packs.
@@ -16,7 +16,6 @@ function pack(folder: string, destination: string) {
 
 /** What `wildmark preview` serves. */
 async function packPreview() {
-  Object.assign(process.env, OWN_ORIGIN);
   const { exportWeb } = await import('./exportWeb');
   const { buildSampleWorld } = await import('@/dev/world/build');
   pack(await exportWeb(), PACKED.app);

@@ -8,15 +8,11 @@ import { Refusal } from '../problems';
 
 export const PACKED = { app: 'build/web', sample: 'build/sample-world' };
 
-/** Builds an app that reads the content beside it, whatever host the environment or .env names. */
-export const OWN_ORIGIN = { EXPO_PUBLIC_MANIFEST_URL: '' };
-
 /** Says whether the script was there to be run. */
 function runInCheckout(root: string, script: string): boolean {
   if (!existsSync(join(root, script))) return false;
   const command = ['--import', 'tsx', script];
-  const env = { ...process.env, ...OWN_ORIGIN };
-  const { status } = spawnSync(process.execPath, command, { cwd: root, env, stdio: 'inherit' });
+  const { status } = spawnSync(process.execPath, command, { cwd: root, stdio: 'inherit' });
   if (status !== 0) throw new Refusal(`${script} failed.`);
   return true;
 }
