@@ -1,4 +1,2 @@
-import type { ViewStyle } from 'react-native';
-
 /** Lets a view move without being painted again, as every view on a phone already does. */
-export const ownLayer: ViewStyle = {};
+export function giveOwnLayer(_view: unknown) {}

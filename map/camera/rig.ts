@@ -19,6 +19,8 @@ export interface Rig {
   /** The first camera, for first renders, which may not read a shared value. */
   opening: Camera;
   camera: SharedValue<Camera>;
+  /** The camera's zoom, for whatever a pan must not wake. Deriving it would cost a browser a frame. */
+  zoom: SharedValue<number>;
   /** True while the zoom is changing, when pins are left as they are. */
   zooming: SharedValue<boolean>;
   animation: SharedValue<Animation | null>;
@@ -31,12 +33,19 @@ export function createRig(camera: Camera, reducedMotion: boolean, onSettle: Rig[
   return {
     opening: camera,
     camera: makeMutable(camera),
+    zoom: makeMutable(camera.zoom),
     zooming: makeMutable(false),
     animation: makeMutable<Animation | null>(null),
     lastRest: makeMutable(camera),
     reducedMotion,
     onSettle,
   };
+}
+
+export function placeCamera(rig: Rig, camera: Camera) {
+  'worklet';
+  rig.camera.set(camera);
+  rig.zoom.set(camera.zoom);
 }
 
 /** Stops the camera where it is. */
@@ -69,7 +78,7 @@ function animate(rig: Rig, path: Path, animation: Animation) {
     // One frame in already, or a wheel that restarts the animation every frame would never move it.
     start ??= now - 1000 / 60;
     const elapsed = rig.reducedMotion ? path.duration : Math.min(now - start, path.duration);
-    rig.camera.set(path.at(elapsed));
+    placeCamera(rig, path.at(elapsed));
     if (elapsed < path.duration) requestAnimationFrame(step);
     else settle(rig);
   };

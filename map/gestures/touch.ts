@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Point } from '@/lib/geometry';
 
-import { halt, isGliding, perform, release, settle } from '../camera/rig';
+import { halt, isGliding, perform, placeCamera, release, settle } from '../camera/rig';
 import { distance } from '../plane';
 import { centreOf, followFingers, zoomByDrag } from './fingers';
 import type { Press, Surface, Touch } from './types';
@@ -15,8 +15,8 @@ export const DOUBLE_TAP_MS = 300;
 export const LONG_PRESS_MS = 500;
 /** The velocity at release is wild this soon after a pinch. */
 const AFTER_PINCH_MS = 100;
-/** And stale after a rest, which is counted in frames so that one slow frame cannot pass for it. */
-const RESTING_FRAMES = 6;
+/** And stale after a rest this long. */
+const REST_MS = 100;
 /** In points: how far a tap may wander, and how far apart a double tap's halves may land. */
 const TAP_SLOP = 8;
 const DOUBLE_TAP_SLOP = 32;
@@ -39,22 +39,23 @@ function catchUp({ rig, stage }: Surface, touch: Touch) {
   halt(rig);
   rig.zooming.set(fingers.length > 1 || zoomsOneHanded(touch));
   const camera = rig.camera.get();
-  rig.camera.set(
+  placeCamera(
+    rig,
     zoomsOneHanded(touch)
       ? zoomByDrag(camera, touch.origin, centreOf(fingers).y - centreOf(followed).y, stage)
       : followFingers(camera, followed, fingers, stage),
   );
 }
 
-/** Browsers report each finger on its own. The camera moves once a frame, when it has them all. */
-function followUntilRest(surface: Surface, touch: Touch) {
+/** A slow frame cannot pass for a rest, since the touches that it held up come before the timer. */
+function watchForRest(touch: Touch) {
   'worklet';
-  const step = () => {
-    catchUp(surface, touch);
-    touch.stillFrames += 1;
-    if (touch.stillFrames < RESTING_FRAMES) requestAnimationFrame(step);
+  const look = () => {
+    const toGo = (touch.movedAt ?? 0) + REST_MS - Date.now();
+    if (toGo > 0) setTimeout(look, toGo);
+    else touch.movedAt = undefined;
   };
-  requestAnimationFrame(step);
+  setTimeout(look, REST_MS);
 }
 
 function begin(surface: Surface, fingers: Point[]) {
@@ -73,7 +74,6 @@ function begin(surface: Surface, fingers: Point[]) {
     mostFingers: fingers.length,
     fingers,
     followed: fingers,
-    stillFrames: RESTING_FRAMES,
     changedAt: now,
   };
   surface.touch.set(touch);
@@ -104,10 +104,14 @@ export function fingersMoved(surface: Surface, fingers: Point[]) {
   if (touch?.fingers.length !== fingers.length) return;
   const strayed = (start: Point, n: number) => distance(start, fingers[n] ?? start) > TAP_SLOP;
   if (touch.phase !== 'dragging' && !touch.followed.some(strayed)) return;
-  if (touch.stillFrames >= RESTING_FRAMES) followUntilRest(surface, touch);
+  if (touch.movedAt === undefined) watchForRest(touch);
+  const wasCaughtUp = touch.followed === touch.fingers;
   touch.phase = 'dragging';
   touch.fingers = fingers;
-  touch.stillFrames = 0;
+  touch.movedAt = Date.now();
+  // Browsers report each finger on its own, so with several the camera waits for the frame.
+  if (fingers.length === 1) catchUp(surface, touch);
+  else if (wasCaughtUp) requestAnimationFrame(() => catchUp(surface, touch));
 }
 
 function tap(surface: Surface, touch: Touch) {
@@ -146,7 +150,7 @@ export function touchEnded(surface: Surface, velocity?: Point) {
   if (touch.phase !== 'dragging') return settle(rig);
 
   const justPinched = touch.mostFingers > 1 && Date.now() - touch.changedAt < AFTER_PINCH_MS;
-  const flung = touch.stillFrames < RESTING_FRAMES && !justPinched && !zoomsOneHanded(touch);
+  const flung = touch.movedAt !== undefined && !justPinched && !zoomsOneHanded(touch);
   rig.zooming.set(false);
   release(rig, flung ? velocity : undefined, stage);
 }

@@ -17,7 +17,8 @@ export interface Touch {
   fingers: Point[];
   /** Where the fingers were when the camera last caught up with them. */
   followed: Point[];
-  stillFrames: number;
+  /** When they last moved. Unset while they rest. */
+  movedAt?: number;
   /** When the number of fingers last changed to anything but none, or the tap ended. */
   changedAt: number;
 }

@@ -1,21 +1,23 @@
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import Animated, { type DerivedValue } from 'react-native-reanimated';
+import Animated, { type SharedValue } from 'react-native-reanimated';
 
 import { mapColours, mapLettering } from '@/constants/map';
 import { haloLayers } from '@/platform/halo';
+import { Steady, useSteadiness, type Steadiness } from '@/platform/Steady';
 
-import { useSteadiness, type Steadiness } from '../camera/useSteadiness';
 import { middleOf } from '../plane';
 import { useFadeIn } from '../useFadeIn';
 import { labelKind, type PlacedLabel } from './placement';
 
 interface Props {
   labels: readonly PlacedLabel[];
-  scale: DerivedValue<number>;
+  zoom: SharedValue<number>;
+  maxZoom: number;
 }
 
-const WIDTH = 320;
+const [WIDTH, HEIGHT] = [320, mapLettering.place.lineHeight];
+const ROOM = { width: WIDTH, height: HEIGHT, anchor: { x: WIDTH / 2, y: HEIGHT / 2 } };
 const HALO = haloLayers(mapColours.paper);
 
 // Memoised by hand: the compiler cannot skip the unchanged items of a list.
@@ -24,27 +26,28 @@ const PlaceLabel = memo(function PlaceLabel({
   box,
   steadiness,
 }: PlacedLabel & { steadiness: Steadiness }) {
-  const { x, y } = middleOf(box);
-  const place = { left: x - WIDTH / 2, top: y - mapLettering.place.lineHeight / 2 };
   const fadeIn = useFadeIn();
   const size = styles[labelKind(label)];
   return (
-    <Animated.View
-      aria-hidden
-      testID="place-label"
-      style={[styles.label, place, fadeIn, steadiness]}
-    >
-      {HALO.map((halo, n) => (
-        <Text key={n} allowFontScaling={false} numberOfLines={1} style={[styles.text, size, halo]}>
-          {label.text}
-        </Text>
-      ))}
-    </Animated.View>
+    <Steady testID="place-label" steadiness={steadiness} {...middleOf(box)} box={ROOM}>
+      <Animated.View style={[StyleSheet.absoluteFill, fadeIn]}>
+        {HALO.map((halo, n) => (
+          <Text
+            key={n}
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[styles.text, size, halo]}
+          >
+            {label.text}
+          </Text>
+        ))}
+      </Animated.View>
+    </Steady>
   );
 });
 
-export function PlaceLabels({ labels, scale }: Props) {
-  const steadiness = useSteadiness(scale);
+export function PlaceLabels({ labels, zoom, maxZoom }: Props) {
+  const steadiness = useSteadiness(zoom, maxZoom);
   return labels.map(({ label, box }) => {
     const { x, y } = middleOf(box);
     // A label that has had to step aside fades in afresh.
@@ -53,12 +56,6 @@ export function PlaceLabels({ labels, scale }: Props) {
 }
 
 const styles = StyleSheet.create({
-  label: {
-    position: 'absolute',
-    width: WIDTH,
-    height: mapLettering.place.lineHeight,
-    pointerEvents: 'none',
-  },
   text: { position: 'absolute', inset: 0, textAlign: 'center', color: mapColours.ink },
   region: mapLettering.region,
   place: mapLettering.place,

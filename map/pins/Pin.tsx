@@ -1,13 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { FOUND_OPACITY } from '@/constants/map';
 import type { PinStyle } from '@/lib/appearance';
 import { countOf, formatCount } from '@/lib/format';
-import { activation } from '@/platform/activation';
+import { Steady, type Steadiness } from '@/platform/Steady';
 
-import type { Steadiness } from '../camera/useSteadiness';
 import type { Mark } from './marks';
 import { PinArt } from './PinArt';
 import { PinName } from './PinName';
@@ -32,37 +29,26 @@ export const Pin = memo(function Pin(props: Props) {
   const { id, name, x, y, colour, icon, text, emphasis, count, collectible, found } = props;
   const { nameSide, pinStyle, markerScale, steadiness, onActivate, onReach } = props;
   const shape = shapeOf(pinStyle, markerScale, emphasis === 'selected');
-  const { width, height, anchor } = shape;
   const foundShare = found && found / collectible;
 
   return (
-    <Animated.View
+    <Steady
+      {...{ steadiness, x, y }}
+      box={shape}
+      opacity={foundShare === 1 ? FOUND_OPACITY : undefined}
+      zIndex={emphasis === 'selected' ? 1 : undefined}
       testID={count > 1 ? 'cluster' : `marker-${id}`}
-      aria-label={count > 1 ? describeCluster(props) : name}
-      {...activation({
+      button={{
+        label: count > 1 ? describeCluster(props) : name,
         hint: count === 1 && found > 0 ? 'Found' : undefined,
         selected: emphasis !== 'plain',
         onActivate: () => onActivate(id),
         onReach: () => onReach(id),
-      })}
-      style={[
-        styles.pin,
-        emphasis === 'selected' && styles.selected,
-        foundShare === 1 && styles.found,
-        { left: x - anchor.x, top: y - anchor.y, width, height },
-        { transformOrigin: [anchor.x, anchor.y, 0] },
-        steadiness,
-      ]}
+      }}
     >
       {emphasis !== 'plain' && <PinRing key={emphasis} shape={shape} emphasis={emphasis} />}
       <PinArt {...{ colour, icon, text, pinStyle, shape, count, foundShare }} />
       {nameSide && <PinName name={name} side={nameSide} shape={shape} emphasis={emphasis} />}
-    </Animated.View>
+    </Steady>
   );
-});
-
-const styles = StyleSheet.create({
-  pin: { position: 'absolute', pointerEvents: 'auto', cursor: 'pointer' },
-  selected: { zIndex: 1 },
-  found: { opacity: FOUND_OPACITY },
 });

@@ -1,23 +1,24 @@
 import { Platform, StyleSheet } from 'react-native';
-import Animated, { type DerivedValue } from 'react-native-reanimated';
+import Animated, { type SharedValue } from 'react-native-reanimated';
 
 import type { PinStyle } from '@/lib/appearance';
+import { useSteadiness } from '@/platform/Steady';
 
-import { useSteadiness } from '../camera/useSteadiness';
 import { useFadeIn } from '../useFadeIn';
 import { Pin } from './Pin';
 import type { Row } from './seats';
 
 interface Shared {
-  scale: DerivedValue<number>;
+  zoom: SharedValue<number>;
+  maxZoom: number;
   pinStyle: PinStyle;
   markerScale: number;
   onActivate(id: string): void;
   onReach(id: string): void;
 }
 
-function PinRow({ seats, fades, scale, ...shared }: Row & Shared) {
-  const steadiness = useSteadiness(scale);
+function PinRow({ seats, fades, zoom, maxZoom, ...shared }: Row & Shared) {
+  const steadiness = useSteadiness(zoom, maxZoom);
   const fadeIn = useFadeIn(fades);
   const onTop = seats.some((mark) => mark?.emphasis === 'selected');
   return (

@@ -3,24 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { PARCHMENT } from '@/constants/theme';
 import { groupBy } from '@/lib/collections';
-import { tilePath } from '@/lib/geometry';
-import type { PictureSource } from '@/lib/pictures';
+import { tilePath, type MapExtent } from '@/lib/geometry';
 
-import { scaleAt, type Frame } from '../camera/projection';
-import type { Rig } from '../camera/rig';
+import { scaleAt } from '../camera/projection';
 import { Tile } from './Tile';
-import { useTiles } from './useTiles';
+import type { ShownTile, TileSet } from './tileSet';
 
 interface Props {
-  rig: Rig;
-  frame: Frame;
-  pictures: PictureSource;
+  map: MapExtent;
+  tileSet: TileSet;
+  shown: readonly ShownTile[];
 }
 
 /** The map's picture, in map pixels. Each level is scaled as a whole, and finer ones lie on top. */
-export function TileLayer({ rig, frame, pictures }: Props) {
-  const { map } = frame;
-  const { tileSet, shown } = useTiles(rig, frame, pictures);
+export function TileLayer({ map, tileSet, shown }: Props) {
   const levels = [...groupBy(sortBy(shown, 'z'), ({ z }) => z)];
   return (
     <View aria-hidden style={[styles.sheet, { width: map.width, height: map.height }]}>

@@ -1,8 +1,9 @@
 import sortBy from 'lodash/sortBy';
 
-import { TILE_SIZE, type TileAddress } from '@/lib/geometry';
+import { TILE_SIZE, type MapExtent, type TileAddress } from '@/lib/geometry';
 
 import { scaleAt, visibleBox, type Frame } from '../camera/projection';
+import type { Region } from '../camera/region';
 import { clamp, distance, encloses, middleOf, type Box } from '../plane';
 import type { Camera } from '../types';
 
@@ -13,15 +14,13 @@ export interface TileRange extends Box {
   passing?: boolean;
 }
 
-/** Tiles this many points outside the view are loaded ahead of a pan. */
-const LOOK_AHEAD = 32;
+/** In mid-zoom, tiles this many points outside the view are loaded ahead. */
+const LOOK_AHEAD = 24;
 
-function rangeAt(level: number, camera: Camera, frame: Frame): TileRange {
+function rangeOver({ left, top, right, bottom }: Box, level: number, map: MapExtent): TileRange {
   'worklet';
-  const { map } = frame;
   const z = clamp(level, 0, map.maxZoom);
   const span = TILE_SIZE / scaleAt(z, map);
-  const { left, top, right, bottom } = visibleBox(camera, frame, LOOK_AHEAD);
   return {
     z,
     left: Math.floor(Math.max(left, 0) / span),
@@ -31,19 +30,20 @@ function rangeAt(level: number, camera: Camera, frame: Frame): TileRange {
   };
 }
 
-/** The tiles that a camera needs, none of them outside the map. */
-export function tileRange(camera: Camera, frame: Frame, pixelRatio: number): TileRange {
+/** The tiles that a region needs, none of them outside the map. */
+export function tileRange(region: Region, map: MapExtent, pixelRatio: number): TileRange {
   'worklet';
   // A dense screen shows a stretched tile's blur sooner, so it changes to the finer level sooner.
-  return rangeAt(Math.round(camera.zoom + (pixelRatio >= 2 ? 0.25 : 0)), camera, frame);
+  return rangeOver(region, Math.round(region.zoom + (pixelRatio >= 2 ? 0.25 : 0)), map);
 }
 
 /** In mid-zoom: the last range for as long as it will do, and then a level that takes few tiles. */
 export function passingRange(camera: Camera, frame: Frame, last: TileRange): TileRange {
   'worklet';
   const level = Math.floor(camera.zoom + 0.1);
-  if (last.z >= level && encloses(last, rangeAt(last.z, camera, frame))) return last;
-  return { ...rangeAt(level, camera, frame), passing: true };
+  const seen = visibleBox(camera, frame, LOOK_AHEAD);
+  if (last.z >= level && encloses(last, rangeOver(seen, last.z, frame.map))) return last;
+  return { ...rangeOver(seen, level, frame.map), passing: true };
 }
 
 /** From the centre out. */

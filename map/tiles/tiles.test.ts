@@ -1,5 +1,6 @@
 import { tilePath } from '@/lib/geometry';
 
+import { regionOf } from '../camera/region';
 import { passingRange, tileRange, tilesIn } from './coverage';
 import { createTileSet } from './tileSet';
 
@@ -7,8 +8,10 @@ const square = { width: 8192, height: 8192, maxZoom: 5 };
 const oblong = { width: 5632, height: 4352, maxZoom: 5 };
 
 describe('the tiles that a camera needs', () => {
+  const rangeFor = (map, camera, pixelRatio) =>
+    tileRange(regionOf(camera, { map, width: 320, height: 400 }), map, pixelRatio);
   const needed = (map, x, y, zoom, pixelRatio = 1) =>
-    tilesIn(tileRange({ x, y, zoom }, { map, width: 320, height: 400 }, pixelRatio)).map(tilePath);
+    tilesIn(rangeFor(map, { x, y, zoom }, pixelRatio)).map(tilePath);
 
   it.each([
     ['the whole map', square, 4096, 4096, 0, '0/0/0'],
@@ -34,8 +37,8 @@ describe('the tiles that a camera needs', () => {
     ['moves on a level once they are twice their size', 4, 4],
     ['takes the coarser level as soon as the way out needs more', 2.3, 2],
   ])('in mid-zoom %s', (_, zoom, level) => {
-    const frame = { map: { width: 8192, height: 8192, maxZoom: 5 }, width: 320, height: 400 };
-    const before = tileRange({ x: 4096, y: 4096, zoom: 3 }, frame, 2);
+    const frame = { map: square, width: 320, height: 400 };
+    const before = rangeFor(square, { x: 4096, y: 4096, zoom: 3 }, 2);
     expect(passingRange({ x: 4096, y: 4096, zoom }, frame, before).z).toBe(level);
   });
 

@@ -12,19 +12,24 @@ interface Props {
   onCategories: () => void;
 }
 
+/** As wide as a digit. */
+const FIGURE_SPACE = '\u2007';
+
 export function MapChips({ showingSteps, onSteps, onCategories }: Props) {
   const dispatch = useAppDispatch();
   const hideFound = useAppSelector((state) => selectSettings(state).hideFound);
   const { categories, isShown, shownCount } = useMapCategories();
   const hasSteps = useNextSteps().length > 0;
   const share = `${shownCount} of ${categories.length}`;
+  // Its chip keeps one width, or the chip under the finger would move as it is pressed.
+  const widest = `${categories.length} of ${categories.length}`.length;
   return (
     <ChipRow>
       <Chip
         filled
         surface="floating"
         icon="options"
-        label={share}
+        label={share.padStart(widest, FIGURE_SPACE)}
         aria-label={`Filter categories, ${share} shown`}
         onPress={onCategories}
       />
