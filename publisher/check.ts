@@ -68,7 +68,9 @@ export async function check(source: string, options: SourceOptions = {}): Promis
   const folder = options.pictures ?? join(layout.root, layout.pictures);
   const pictures = openPictures(folder, basename(folder));
   const frame = { width: extent.width, height: extent.height, projection };
-  const { identify, lock } = createIdentifier(readLock(layout.root, report), frame);
+  const { identify, lock } = createIdentifier(readLock(layout.root, report), frame, {
+    hasMap: Boolean(hasMap),
+  });
   const content: Content = {
     game: (game ?? settings.game) && { ...game, ...settings.game },
     ...buildContent({ tables, markers, labels, extent, pictures, identify }),

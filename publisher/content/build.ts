@@ -40,7 +40,12 @@ function identifyTargets({ tables, markers, identify }: Inputs) {
     name: row.required('name'),
     details: () => [row.cell('description'), row.cell('entry')],
   });
-  const marker = ({ row, at }: Placed) => ({ ...described(row), within: markerCategory(row), at });
+  const marker = ({ row, at }: Placed) => ({
+    ...described(row),
+    within: markerCategory(row),
+    at,
+    rest: () => [row.cell('region'), row.cell('picture'), row.isYes('collectible') || ''],
+  });
   const entry = (row: SourceRow) => ({ ...described(row), within: entryCategory(row) });
   const note = (row: SourceRow) => ({ row, name: row.required('title') });
   return {

@@ -38,23 +38,24 @@ export function buildQuests(rows: Identified[], targets: Targets): Quest[] {
 }
 
 export function buildObjectives(rows: SourceRow[], targets: Targets, identify: Identify) {
-  const read = rows.map((row) => ({
-    row,
-    name: row.required('text'),
-    within: targets.quests.required(row, 'quest'),
-  }));
   const counts = new Map<string, number>();
-
-  return identify('objectives', read).map(({ row, id, name, within }): Objective => {
+  const read = rows.map((row) => {
+    const [name, within] = [row.required('text'), targets.quests.required(row, 'quest')];
     const count = (counts.get(within) ?? 0) + 1;
     counts.set(within, count);
-    return {
+    const markerIds = targets.markers.list(row, 'markers');
+    const rest = () => [...markerIds, row.cell('details')];
+    return { row, name, within, step: row.integer('order') ?? count, markerIds, rest };
+  });
+
+  return identify('objectives', read).map(
+    ({ row, id, name, within, step, markerIds }): Objective => ({
       id,
       questId: within,
-      order: row.integer('order') ?? count,
+      order: step,
       text: name,
-      markerIds: targets.markers.list(row, 'markers'),
+      markerIds,
       details: markdownOf(row, 'details', targets),
-    };
-  });
+    }),
+  );
 }

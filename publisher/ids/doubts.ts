@@ -1,79 +1,44 @@
-// A wrong guess would move a player's found mark to another marker, with nothing to show for it.
-// So where the lock fits today's markers in more than one way, the content team has to say which.
-import sumBy from 'lodash/sumBy';
-
-import { countOf } from '@/lib/format';
+// A wrong guess would move a player's progress to another row, with nothing to show for it.
+// So where the lock fits today's rows in more than one way, the content team has to say which.
+import compact from 'lodash/compact';
 
 import { quote } from '../problems';
-import type { Frame, Locked, Traits } from './lock';
-import type { Pairing } from './pairing';
-import { findersOf, gapBetween, longestNudge, placeOf, SAME_SPOT } from './places';
+import { LOCK_FILE, type Locked, type Traits } from './lock';
+import type { Doubt, Pairing } from './pairing';
 
-/** A pairing is believed when any other would take a move this many times as long. */
-const CLEAR_MARGIN = 3;
+const MOST_OFFERED = 4;
 
-/** The share of the longest nudge that is believed even among namesakes that stayed. */
-const SLIGHT = 1 / 3;
+/** With more markers adrift than this, they share one message. */
+const MOST_ASKED = 8;
 
-type Doubt = [row: Traits, message: string];
+const CAUSES: Record<Doubt['cause'], string> = {
+  rivals: 'the lock fits these rows in more than one way',
+  changes: 'it has changed too much',
+  map: 'too few markers stayed in place to show how the map moved',
+};
 
-const gapOf = (a: Traits, b: Traits) => gapBetween(placeOf(a), placeOf(b));
+const MAP_QUESTION =
+  'Most markers are not where the lock has them, or fit it in more than one way. Give four of ' +
+  `these rows, far apart, their ids from ${LOCK_FILE}, to show how the map moved. A row that is ` +
+  'still listed then needs its id too, or an unused one if it is new.';
 
-function describe(record: Locked) {
-  const { x, y } = placeOf(record);
-  return `${quote(record.id)} (last at ${Math.round(x)}, ${Math.round(y)})`;
+function describe({ id, name, at, step }: Locked, row: Traits) {
+  const facts = compact([
+    name !== row.name && quote(name),
+    at && `last at ${Math.round(at.x)}, ${Math.round(at.y)}`,
+    step !== undefined && `step ${step}`,
+  ]);
+  return quote(id) + (facts.length > 0 ? ` (${facts.join(', ')})` : '');
 }
 
-/** More markers were lost while a namesake turned up elsewhere, than are where they were. */
-function doubtTheMap({ pairs, groups, same }: Pairing): Doubt | undefined {
-  const left = groups(same('name'));
-  const strays = sumBy(left, ({ rows, records }) =>
-    Math.min(rows.length, records.filter(({ gone }) => !gone).length),
-  );
-  const stayed = [...pairs].filter(([row, record]) => gapOf(row, record) <= SAME_SPOT).length;
-  const first = left[0]?.rows[0];
-  if (!first || strays <= stayed) return undefined;
-  return [
-    first,
-    `Most markers are not where the lock has them, and ${countOf(strays, 'marker')} like this ` +
-      'would get a new id. Publish a rescaled or cropped map before adding or removing markers, ' +
-      'and removals before additions. If this one has only moved far, put its old id here.',
-  ];
-}
-
-/** Rows that moved, and could as well have come from another namesake's place, or be new. */
-function doubtTheMoves({ pairs, same }: Pairing, rows: Traits[], records: Locked[], frame: Frame) {
-  const moved = [...pairs].filter(([row, record]) => gapOf(row, record) > SAME_SPOT);
-  if (moved.length === 0) return [];
-  const rowOf = new Map(Array.from(pairs, ([row, record]) => [record, row]));
-  const [rowsNear, recordsNear] = [findersOf(rows), findersOf(records.filter(({ gone }) => !gone))];
-  const traitsOf = same('within', 'details');
-
-  return moved.flatMap(([row, record]): Doubt[] => {
-    const reach = gapOf(row, record) * CLEAR_MARGIN;
-    const slight = gapOf(row, record) <= longestNudge(frame) * SLIGHT;
-    const isAsLikely = (one: Traits) =>
-      traitsOf(row) !== traitsOf(record) || traitsOf(one) === traitsOf(row);
-    const rival = recordsNear(row.name)(placeOf(row), reach)
-      .filter(isAsLikely)
-      .find((other) => {
-        const owner = rowOf.get(other);
-        if (!owner || owner === row) return !owner;
-        return gapOf(owner, record) <= reach && !(slight && gapOf(owner, other) <= SAME_SPOT);
-      });
-    const isContested = rowsNear(row.name)(placeOf(record), reach).some(
-      (one) => !pairs.has(one) && isAsLikely(one),
-    );
-    if (!rival && !isContested) return [];
-    const message =
-      `Cannot tell whether this is ${describe(record)}${rival ? `, ${describe(rival)}` : ''} ` +
-      'or a new marker. Put the right id here, or an unused one for a new marker.';
-    return [[row, message]];
+/** What to tell the content team about each row that is in doubt. */
+export const questionsOf = ({ doubts }: Pairing) =>
+  Array.from(doubts, ([row, { cause, records }]): [Traits, string] => {
+    if (cause === 'map' && doubts.size > MOST_ASKED) return [row, MAP_QUESTION];
+    const ids = records.slice(0, MOST_OFFERED).map((record) => describe(record, row));
+    return [
+      row,
+      `Cannot tell whether this is ${ids.join(', ')} or a new row: ${CAUSES[cause]}. ` +
+        'Put the right id here, or an unused one for a new row.',
+    ];
   });
-}
-
-/** The markers whose ids would be guesses, each with what to do about it. */
-export function doubtsIn(pairing: Pairing, rows: Traits[], records: Locked[], frame: Frame) {
-  const overall = doubtTheMap(pairing);
-  return overall ? [overall] : doubtTheMoves(pairing, rows, records, frame);
-}

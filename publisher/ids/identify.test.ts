@@ -124,7 +124,7 @@ describe("a marker's id", () => {
     await edit(CHESTS);
     await expect(
       edit(CHESTS.map((one) => ({ ...one, x: 8000 - one.y, y: one.x }))),
-    ).rejects.toThrow(/Most markers are not where the lock has them/);
+    ).rejects.toThrow(/too few markers stayed in place/);
   });
 
   test.each([1, 0.5])(

@@ -1,24 +1,17 @@
-import memoize from 'lodash/memoize';
+import { groupBy } from '@/lib/collections';
 
-import { shortHash } from '../files';
-import { transform } from '../map/transform';
 import { describePlace, quote } from '../problems';
 import type { SourceTable } from '../tables/columns';
 import type { SourceRow } from '../tables/row';
-import { pairByName, pairByText } from './byName';
+import { pairByName } from './byName';
 import { pairByPlace } from './byPlace';
-import { doubtsIn } from './doubts';
-import { findDrift } from './drift';
-import type { Frame, Lock, Locked, Traits } from './lock';
+import { pairByText } from './byText';
+import { questionsOf } from './doubts';
+import type { Maps } from './drift';
+import type { Frame, Lock, Traits } from './lock';
 import { makeIds } from './make';
-import { createPairing, exactly } from './pairing';
-import { placeOf } from './places';
-
-interface Unidentified extends Omit<Traits, 'details'> {
-  row: SourceRow;
-  /** The cells that describe it, by which it is known even under a new name. */
-  details?(): unknown[];
-}
+import { createPairing, exactly, type Group } from './pairing';
+import { traitsReader, type Unidentified } from './traits';
 
 export type Identified<More = unknown> = More & { row: SourceRow; id: string; name: string };
 
@@ -58,70 +51,63 @@ function reportTwins(table: SourceTable, rows: Map<Traits, Unidentified>) {
   }
 }
 
+/** Pairs a table's rows that have no id with the lock's records that no row claims. */
+function recognise(table: SourceTable, open: Group, typed: Group[], maps: Maps) {
+  if (table === 'markers') return pairByPlace(open, typed, maps);
+  const pairing = createPairing(open, typed);
+  if (table === 'objectives') pairByText(pairing, open);
+  else pairByName(pairing, { canBeRenamed: table !== 'recipes' });
+  return { pairing, records: open.records };
+}
+
 /** Gives rows their ids, and gathers the lock that will give them the same ones next time. */
-export function createIdentifier(stored: Lock, frame: Frame) {
+export function createIdentifier(stored: Lock, frame: Frame, { hasMap }: Pick<Maps, 'hasMap'>) {
   const lock: Lock = { frame, ids: { ...stored.ids } };
-  const hashOf = memoize((text: string) => shortHash(text).slice(0, 8));
-
-  function traitsOf({ row, name, within, details, at }: Unidentified): Traits {
-    const described = details?.().join('\n').trim();
-    const cells = at ? undefined : hashOf(row.signature());
-    return { name, within, details: described ? hashOf(described) : undefined, cells, at };
-  }
-
-  function recordsOf(table: SourceTable, rows: Traits[]): Locked[] {
-    const records = stored.ids[table] ?? [];
-    if (table !== 'markers' || !stored.frame) return records;
-    const drift = findDrift(
-      rows,
-      records.filter(({ gone }) => !gone),
-      stored.frame,
-      frame,
-    );
-    return records.map((record) => ({ ...record, at: transform(drift, placeOf(record)) }));
-  }
-
-  function recognise(table: SourceTable, lacking: Map<Traits, Unidentified>, records: Locked[]) {
-    const rows = [...lacking.keys()];
-    const pairing = createPairing(rows, records);
-    if (table === 'markers') {
-      pairByPlace(pairing, frame);
-      for (const [one, doubt] of doubtsIn(pairing, rows, records, frame)) {
-        lacking.get(one)?.row.error('id', doubt);
-      }
-    } else if (table === 'objectives') pairByText(pairing);
-    else pairByName(pairing);
-    return Array.from(pairing.pairs, ([row, { id }]) => [row, id] as const);
-  }
+  const maps = { before: stored.frame ?? frame, now: frame, hasMap };
 
   const identify: Identify = (table, unidentified) => {
     const rows = unidentified.map((one) => ({ ...one, id: one.row.text('id') }));
     const claimed = claimIds(table, rows);
+    const known = stored.ids[table] ?? [];
+    if (known.length === 0 && rows.every(({ id }) => id)) return rows;
+
+    const traitsOf = traitsReader(table, rows, known);
     const lacking = new Map(rows.filter(({ id }) => !id).map((row) => [traitsOf(row), row]));
     reportTwins(table, lacking);
-    const traits = [...lacking.keys()];
-    const records = recordsOf(table, traits).filter(
-      ({ id, within }) => !claimed.has(scoped(table, id, within)),
-    );
 
-    const ids = new Map(recognise(table, lacking, records));
-    const kept = new Set(ids.values());
-    const fresh = traits.filter((one) => !ids.has(one));
+    const keyOf = ({ id, within }: { id: string; within?: string }) => scoped(table, id, within);
+    const claimedRecords = groupBy(
+      known.filter((one) => claimed.has(keyOf(one))),
+      keyOf,
+    );
+    const typed = rows
+      .filter(({ id }) => id)
+      .map((one) => ({
+        rows: [{ id: one.id, ...traitsOf(one) }],
+        records: claimedRecords.get(keyOf(one)) ?? [],
+      }));
+    const open = {
+      rows: [...lacking.keys()],
+      records: known.filter((one) => !claimed.has(keyOf(one))),
+    };
+
+    const { pairing, records } = recognise(table, open, typed, maps);
+    for (const [one, message] of questionsOf(pairing)) {
+      lacking.get(one)?.row.error('id', message);
+    }
+
+    const ids = new Map(Array.from(pairing.pairs, ([one, { id }]) => [one, id]));
+    const fresh = open.rows.filter((one) => !ids.has(one));
     const taken = new Set(fresh.length > 0 ? [...rows, ...records].map(({ id }) => id) : []);
     for (const [one, id] of makeIds(fresh, taken)) ids.set(one, id);
     for (const [one, row] of lacking) row.id = ids.get(one) ?? '';
 
-    // An id that was written into its row to settle a doubt stays when that cell is lost again.
-    const locked = new Set(stored.ids[table]?.map(({ id, within }) => scoped(table, id, within)));
-    const settled = rows.filter(({ id, within }) => {
-      const key = scoped(table, id, within);
-      return claimed.has(key) && locked.has(key);
-    });
-
+    const kept = new Set(pairing.pairs.values());
     lock.ids[table] = [
-      ...settled.map((row) => ({ id: row.id, ...traitsOf(row) })),
+      // An id that was written into its row stays when that cell is lost again.
+      ...typed.flatMap((one) => one.rows),
       ...Array.from(ids, ([one, id]) => ({ id, ...one })),
-      ...records.filter(({ id }) => !kept.has(id)).map((record) => ({ ...record, gone: true })),
+      ...records.filter((one) => !kept.has(one)).map((record) => ({ ...record, gone: true })),
     ];
     return rows;
   };

@@ -21,6 +21,12 @@ const lockedSchema = z.object({
   details: z.string().optional(),
   cells: z.string().optional(),
   at: z.object({ x: z.number(), y: z.number() }).optional(),
+  /** A hash of a marker's or an objective's lesser cells, which tells twins apart. */
+  rest: z.string().optional(),
+  /** For another row with namesakes, a hash of each cell, which shows how many have changed. */
+  parts: z.string().optional(),
+  /** An objective's place in its quest. */
+  step: z.number().optional(),
   /** Its row has been removed. The id waits for that row's return, and goes to no other. */
   gone: z.boolean().optional(),
 });

@@ -13,12 +13,16 @@ export function slug(name: string) {
   return words.slice(0, MOST_WORDS).join('-').normalize();
 }
 
+/** Settles which namesake gets which number. Any change to it changes the ids that are made. */
+const orderOf = ({ name, within, details, cells, at }: Traits) =>
+  JSON.stringify({ name, within, details, cells, at });
+
 /** The same rows get the same ids, in whatever order they come. */
 export function makeIds(rows: Traits[], taken: Set<string>) {
   const stemOf = memoize((name: string) => slug(name) || shortHash(name).slice(0, 6));
   const tries = new Map<string, number>();
   const sorted = rows
-    .map((row) => ({ row, key: JSON.stringify(row) }))
+    .map((row) => ({ row, key: orderOf(row) }))
     .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
 
   return sorted.map(({ row }) => {

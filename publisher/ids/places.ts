@@ -1,33 +1,34 @@
-import KDBush from 'kdbush';
-import memoize from 'lodash/memoize';
-
-import { groupBy } from '@/lib/collections';
 import type { Point } from '@/lib/geometry';
 
+import type { Transform } from '../map/transform';
 import type { Frame, Traits } from './lock';
 
-/** Rounding after a rescale moves a marker by up to this many pixels. */
-export const SAME_SPOT = 2;
+const SAME_SPOT = 2;
 
-export const placeOf = ({ at }: Traits): Point => at ?? { x: 0, y: 0 };
-
-export const gapBetween = (a: Point, b: Point) => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
+/** How far rounding can move a marker, before and after the map has moved in this way. */
+export const roundingUnder = ({ x, y }: Transform) => SAME_SPOT * Math.max(1, x.scale, y.scale);
 
 /** How far a marker with namesakes may move. Any further, and it is taken for another one. */
 export const longestNudge = ({ width, height }: Frame) =>
   Math.max(100, width * 0.03, height * 0.03);
 
-/** Finds the markers within a radius of a place. */
-export function finderOf<One extends Traits>(markers: One[]) {
-  const index = new KDBush(markers.length);
-  for (const { x, y } of markers.map(placeOf)) index.add(x, y);
-  index.finish();
-  return ({ x, y }: Point, radius: number) =>
-    index.within(x, y, radius).flatMap((at) => markers[at] ?? []);
-}
+export type Placed = Pick<Traits, 'at'>;
 
-/** A finder for each name. */
-export function findersOf<One extends Traits>(markers: One[]) {
-  const named = groupBy(markers, ({ name }) => name);
-  return memoize((name: string) => finderOf(named.get(name) ?? []));
-}
+const NOWHERE = { x: 0, y: 0 };
+
+/** Rows that are no markers all share one place. */
+export const placeOf = ({ at }: Placed): Point => at ?? NOWHERE;
+
+export const placeKey = ({ at }: Placed) => `${at?.x} ${at?.y}`;
+
+export const gapBetween = (a: Point, b: Point) => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
+
+export const gapOf = (a: Placed, b: Placed) => gapBetween(placeOf(a), placeOf(b));
+
+export const perAxis = <Value>(valueOf: (axis: keyof Point) => Value) => ({
+  x: valueOf('x'),
+  y: valueOf('y'),
+});
+
+export const sortedAlong = (axis: keyof Point, markers: Placed[]) =>
+  markers.map((one) => placeOf(one)[axis]).sort((a, b) => a - b);

@@ -68,12 +68,12 @@ export class SourceRow {
     return isBlank(cell) ? undefined : cell;
   }
 
-  /** All that the row says, whatever the order of its columns. */
-  signature() {
+  /** All that the row says besides its id, whatever the order of its columns. */
+  filledCells() {
     const filled = [...this.sheet.columns].flatMap(([name, columns]) =>
       columns.map(({ index }) => [name, this.cells[index]]).filter(([, cell]) => !isBlank(cell)),
     );
-    return JSON.stringify(filled.sort());
+    return filled.filter(([name]) => name !== 'id').sort();
   }
 
   /** Reports the field if it is empty. */
@@ -117,6 +117,11 @@ export class SourceRow {
     const value = this.number(field, cell);
     if (value === undefined || Number.isSafeInteger(value)) return value;
     return this.error(field, `${quote(cell)} is not a whole number.`);
+  }
+
+  /** Unlike `flag`, this reports nothing. */
+  isYes(field: string) {
+    return YES.test(String(this.cell(field)).trim());
   }
 
   flag(field: string) {
