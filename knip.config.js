@@ -9,6 +9,7 @@ module.exports = {
     'dev/bench/{logic,stories,content/unpacking,map/indexing,records/measure}.ts',
     'dev/bench/map/leafletPage.js',
     'test/fakes/expo*.ts',
+    'test/support/ids/fuzz.ts',
   ],
   ignoreDependencies: [
     // Leaflet's page gets it as a script tag.

@@ -38,6 +38,8 @@ export interface CheckedSource {
   map: TileSet;
   pictures: Picture[];
   lock: Lock;
+  /** A line for each row that kept its id through a change that a new row could have made. */
+  inferences: string[];
   /** What was read that may lie outside the source's folder. */
   inputs: string[];
 }
@@ -68,7 +70,7 @@ export async function check(source: string, options: SourceOptions = {}): Promis
   const folder = options.pictures ?? join(layout.root, layout.pictures);
   const pictures = openPictures(folder, basename(folder));
   const frame = { width: extent.width, height: extent.height, projection };
-  const { identify, lock } = createIdentifier(readLock(layout.root, report), frame, {
+  const { identify, lock, inferences } = createIdentifier(readLock(layout.root, report), frame, {
     hasMap: Boolean(hasMap),
   });
   const content: Content = {
@@ -88,6 +90,7 @@ export async function check(source: string, options: SourceOptions = {}): Promis
     bundle,
     map,
     lock,
+    inferences: inferences(),
     inputs,
     pictures: [...pictures.used.values()],
   };

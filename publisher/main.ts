@@ -8,11 +8,11 @@ import { check, type SourceOptions } from './check';
 import { init } from './init/init';
 import { findApp, findSample } from './preview/builtIn';
 import { startPreview } from './preview/preview';
-import { describeProblems, isError, messageFor } from './problems';
+import { isError, messageFor } from './problems';
 import { publish, type PublishOptions } from './publish';
 import { refuseIfAbsent } from './source/layout';
 import { showProgress } from './terminal/progress';
-import { describeContent, describeRelease } from './terminal/summary';
+import { describeCheck, describeRelease } from './terminal/summary';
 
 const SOURCE = 'a folder of tables, or one content.json';
 
@@ -48,9 +48,9 @@ readingSource('check')
   .description('report every problem in a source')
   .argument('<source>', SOURCE)
   .action(async (source: string, options: SourceOptions) => {
-    const { problems, content } = await check(source, options);
-    console.log(`Read ${describeContent(content)}\n${describeProblems(problems)}`);
-    if (problems.some(isError)) process.exitCode = 1;
+    const checked = await check(source, options);
+    console.log(describeCheck(checked));
+    if (checked.problems.some(isError)) process.exitCode = 1;
   });
 
 readingSource('publish')

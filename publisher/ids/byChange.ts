@@ -1,25 +1,31 @@
 // A changed row takes a record's id only if neither has a rival: another changed row or record that
 // fits it too. Among markers, one that would have moved far further is no rival.
+import castArray from 'lodash/castArray';
 import memoize from 'lodash/memoize';
 import once from 'lodash/once';
+import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
-import { groupBy } from '@/lib/collections';
+import { groupBy, groupByEach } from '@/lib/collections';
 
 import type { Locked, Traits } from './lock';
 import { finderOf } from './nearest';
-import { exactly, liveOrGone, type Doubt, type Group, type KeyOf, type Pairing } from './pairing';
+import { exactly, isLive, liveOrGone, type Doubt, type Group, type Pairing } from './pairing';
 import { gapOf, placeOf } from './places';
 
 /** A reading is believed when any other needs more than this many times as much change. */
 export const CLEAR_MARGIN = 3;
 
-const MOST_FOUND = 3;
+/** A question offers this many records. */
+export const MOST_OFFERED = 4;
+
+/** Spreading a pile over more places than this would take too long to follow. */
+const MOST_SPREAD = 50;
 
 /** One way in which a row may differ from its record. */
 export interface Change {
-  /** What stays the same. */
-  keyOf: KeyOf;
+  /** What stays the same, or several things of which one does. */
+  keyOf(one: Traits): string | string[];
   /** The records that it can happen to. Without this, those that were not removed. */
   only?(record: Locked): unknown;
   fits?(row: Traits, record: Locked): unknown;
@@ -27,48 +33,41 @@ export interface Change {
   reach?: number;
 }
 
-function findersOf<One extends Traits>(all: One[], keyOf: KeyOf) {
-  const groups = once(() => groupBy(all, keyOf));
+/** Finds those that share a key with a row or record, within a change's reach of it. */
+function likesAmong<One extends Traits>(all: One[], { keyOf, reach = Infinity }: Change) {
+  const keysOf = (one: Traits) => castArray(keyOf(one));
+  const groups = once(() => groupByEach(all, keysOf));
   const finderFor = memoize((key: string) => finderOf(groups().get(key) ?? []));
-  return (one: Traits) => finderFor(keyOf(one));
+  return (one: Traits, count: number, fits: (other: One) => unknown) =>
+    keysOf(one).flatMap((key) => finderFor(key)(placeOf(one), reach, count, fits));
 }
 
-/** Finds the nearest few records that a row can have been, and rows that a record can have become. */
+/** Finds the records that a row can have been, and the rows that a record can be, nearest first. */
 function searchOf({ rows, records }: Group, changes: Change[]) {
-  const ways = changes.map(
-    ({ keyOf, only = ({ gone }) => !gone, fits = () => true, reach = Infinity }) => ({
-      only,
-      fits,
-      reach,
-      rowsLike: findersOf(rows, keyOf),
-      recordsLike: findersOf(records.filter(only), keyOf),
-    }),
-  );
-  const nearestTo = <One extends Traits>(one: Traits, found: One[][]) =>
-    uniq(found.flat()).sort((a, b) => gapOf(one, a) - gapOf(one, b));
+  const searches = changes.map((change) => {
+    const { only = isLive, fits = () => true } = change;
+    const rowsLike = likesAmong(rows, change);
+    const recordsLike = likesAmong(records.filter(only), change);
+    return {
+      recordsFor: (row: Traits) => recordsLike(row, MOST_OFFERED, (record) => fits(row, record)),
+      rowsFor: (record: Locked, count: number) =>
+        only(record) ? rowsLike(record, count, (row) => fits(row, record)) : [],
+    };
+  });
+  const nearestTo = <One extends Traits>(
+    one: Traits,
+    find: (search: (typeof searches)[0]) => One[],
+  ) => uniq(searches.flatMap(find)).sort((a, b) => gapOf(one, a) - gapOf(one, b));
   return {
-    recordsFor: (row: Traits) =>
-      nearestTo(
-        row,
-        ways.map(({ recordsLike, reach, fits }) =>
-          recordsLike(row)(placeOf(row), reach, MOST_FOUND, (record) => fits(row, record)),
-        ),
-      ),
+    recordsFor: (row: Traits) => nearestTo(row, ({ recordsFor }) => recordsFor(row)),
     rowsFor: (record: Locked, count: number) =>
-      nearestTo(
-        record,
-        ways
-          .filter(({ only }) => only(record))
-          .map(({ rowsLike, reach, fits }) =>
-            rowsLike(record)(placeOf(record), reach, count, (row) => fits(row, record)),
-          ),
-      ),
+      nearestTo(record, ({ rowsFor }) => rowsFor(record, count)),
   };
 }
 
 /** Twins change as one, and are no rivals of each other: the first stands for them all. */
 function pilesOf<One extends Traits & { gone?: boolean }>(all: One[]) {
-  const piles = groupBy(all, (one) => `${exactly(one)} ${one.gone}`);
+  const piles = groupBy(all, (one) => `${exactly(one)} ${one.rest} ${one.gone}`);
   return new Map(Array.from(piles.values(), (twins) => [twins[0] as One, twins]));
 }
 
@@ -83,43 +82,48 @@ export function doubtByChange(pairing: Pairing, changes: Change[], cause: Doubt[
   }
 }
 
-/** Pairs the rows that these equally likely changes explain. Gaps up to `blur` count as equal. */
-export function pairByChange(pairing: Pairing, changes: Change[], blur = 0) {
+function pairUnrivalled(pairing: Pairing, changes: Change[], blur: number) {
   const free = pairing.free(liveOrGone);
   if (free.records.length === 0 || free.rows.every((row) => pairing.doubts.has(row))) return;
   const [rowPiles, recordPiles] = [pilesOf(free.rows), pilesOf(free.records)];
   const firsts = { rows: [...rowPiles.keys()], records: [...recordPiles.keys()] };
   const { recordsFor, rowsFor } = searchOf(firsts, changes);
+  const claimsOn = memoize(rowsFor);
   const looksOf = pairing.same('name', 'within', 'details');
 
-  const suitorsOf = memoize((record: Locked, count: number) =>
-    rowsFor(record, count + MOST_FOUND).flatMap((row) => rowPiles.get(row) ?? []),
-  );
-
-  const likeliest = [...rowPiles].flatMap(([row, rows]) => {
-    const [record, ...others] = pairing.doubts.has(row) ? [] : recordsFor(row);
-    const records = record && recordPiles.get(record);
-    if (!records) return [];
+  for (const [row, rows] of rowPiles) {
+    const offered = pairing.doubts.has(row) ? [] : recordsFor(row);
+    const [record, rival] = offered;
+    if (!record) continue;
     // A change that is no move cannot be weighed against one, so any move is its rival.
-    const isMove = looksOf(row) === looksOf(record);
+    const isMove = !record.gone && looksOf(row) === looksOf(record);
     const margin = isMove ? Math.max(blur, gapOf(row, record) * CLEAR_MARGIN) : Infinity;
-    const contenders = {
-      rows: suitorsOf(record, records.length).filter((one) => gapOf(one, record) <= margin),
-      records: others.filter((one) => gapOf(row, one) <= margin),
-    };
-    return { twins: { rows, records }, contenders };
-  });
-  // A rival that finds a clear partner of its own in the first round is none in the second.
-  for (let round = 0; round < 2; round++) {
-    const clear = likeliest.filter(({ twins, contenders }) => {
-      const left = pairing.leftOf(contenders);
-      return left.records.length === 0 && left.rows.length <= twins.records.length;
-    });
-    for (const { twins } of clear) pairing.asTwins(twins);
+    const hasRival = rival && gapOf(row, rival) <= margin;
+
+    // A pile that is spread out has a record for each of its rows.
+    const records = recordPiles.get(record) ?? [];
+    const most = Math.min(records.length, MOST_SPREAD);
+    const claims = claimsOn(record, most + 1).filter((one) => gapOf(one, record) <= margin);
+    const wanted = sumBy(claims, (one) => rowPiles.get(one)?.length ?? 0);
+    const isContested = claims.length > most || wanted > records.length;
+
+    // With a rival at both ends, two markers may have traded places.
+    if (hasRival && isContested) pairing.doubt({ rows, records: offered }, 'rivals');
+    if (!hasRival && !isContested) pairing.asTwins({ rows, records });
   }
+}
+
+/** Pairs the rows that these equally likely changes explain. Gaps up to `blur` count as equal. */
+export function pairByChange(pairing: Pairing, changes: Change[], blur = 0) {
+  const paired = pairing.pairs.size;
+  pairUnrivalled(pairing, changes, blur);
+  // A rival that has found a clear partner of its own is one no longer.
+  if (pairing.pairs.size > paired) pairUnrivalled(pairing, changes, blur);
   doubtByChange(pairing, changes, 'rivals');
 }
 
-/** A description that is added or dropped says nothing against its row. Another one does. */
-export const isRedescribed = (row: Traits, record: Traits) =>
-  Boolean(row.details && record.details) && row.details !== record.details;
+/** A cell that is filled or emptied says nothing against its row. One that is replaced does. */
+export const nothingReplaced = (row: Traits, record: Traits) =>
+  (['details', 'rest'] as const).every(
+    (trait) => !row[trait] || !record[trait] || row[trait] === record[trait],
+  );

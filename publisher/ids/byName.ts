@@ -1,17 +1,18 @@
-import difference from 'lodash/difference';
+import { doubtByChange, nothingReplaced, pairByChange, type Change } from './byChange';
+import type { Locked, Traits } from './lock';
+import { exactly, liveOrGone, split, type KeyOf, type Pairing } from './pairing';
 
-import { doubtByChange, pairByChange, type Change } from './byChange';
-import type { Traits } from './lock';
-import { exactly, isLive, liveOrGone, split, type KeyOf, type Pairing } from './pairing';
-
-/** A record has no parts if it had no namesake, or its lock is older than they are. */
-function isOneCellApart(row: Traits, record: Traits) {
-  if (!row.parts || !record.parts) {
-    return row.within === record.within || (row.details && row.details === record.details);
-  }
-  const [now, before] = [row.parts.split(' '), record.parts.split(' ')];
-  return difference(now, before).length <= 1 && difference(before, now).length <= 1;
+/** A row's cells whole, and less each in turn. Rows that are one cell apart share one of these. */
+function allCellsButOne({ parts }: Traits) {
+  const cells = parts?.split(' ') ?? [];
+  const lessOne = cells.map((cell) => cells.filter((other) => other !== cell).join(' '));
+  return parts ? [parts, ...lessOne] : [];
 }
+
+/** It had no namesake, or was locked by version 1.0. */
+const hasNoParts = ({ gone, parts }: Locked) => !gone && !parts;
+
+const isDescribed = ({ details }: Traits) => details;
 
 /**
  * A row is known by its name, and among namesakes by all its cells but one, or by a category or
@@ -19,27 +20,31 @@ function isOneCellApart(row: Traits, record: Traits) {
  */
 export function pairByName(pairing: Pairing, { canBeRenamed }: { canBeRenamed: boolean }) {
   const { same, aloneBy, free, inOrder } = pairing;
-  const named = same('name');
-  const alone = (keyOf: KeyOf, among = isLive): Change => ({ keyOf, only: aloneBy(keyOf, among) });
-  const described = (keyOf: KeyOf): Change => ({ ...alone(keyOf), fits: (row) => row.details });
+  const [named, alike] = [same('name'), same('name', 'within', 'details')];
+  const alone = (keyOf: KeyOf, fits?: Change['fits']): Change => ({
+    keyOf,
+    fits,
+    only: aloneBy(keyOf),
+  });
+  const everAlone: Change = { keyOf: named, only: aloneBy(named, liveOrGone) };
+
+  const slight: Change[] = [
+    { keyOf: exactly, only: liveOrGone },
+    { keyOf: (one) => allCellsButOne(one).map((cells) => `${named(one)}\n${cells}`) },
+    alone(alike, isDescribed),
+  ];
+  const greater: Change[] = [
+    alone(named),
+    { ...everAlone, fits: nothingReplaced },
+    alone(same('name', 'within')),
+    alone(same('name', 'details'), isDescribed),
+    { keyOf: same('name', 'within'), only: hasNoParts },
+    ...(canBeRenamed ? [alone(same('within', 'details'), isDescribed)] : []),
+  ];
+  const tooGreat: Change[] = [{ keyOf: named }, everAlone, { keyOf: alike, only: liveOrGone }];
 
   split(free(), exactly).forEach(inOrder);
-  pairByChange(pairing, [
-    { keyOf: exactly, only: liveOrGone },
-    { keyOf: named, fits: (row, record) => record.parts && isOneCellApart(row, record) },
-    described(same('name', 'within', 'details')),
-  ]);
-  pairByChange(pairing, [
-    alone(named),
-    alone(named, liveOrGone),
-    alone(same('name', 'within')),
-    described(same('name', 'details')),
-    { keyOf: named, fits: isOneCellApart },
-    ...(canBeRenamed ? [described(same('within', 'details'))] : []),
-  ]);
-  doubtByChange(
-    pairing,
-    [{ keyOf: named }, { keyOf: same('name', 'within', 'details'), only: liveOrGone }],
-    'changes',
-  );
+  pairByChange(pairing, slight);
+  pairByChange(pairing, greater);
+  doubtByChange(pairing, tooGreat, 'changes');
 }

@@ -1,14 +1,11 @@
 import { IDENTITY, transform, type Transform } from '../map/transform';
-import { doubtByChange, isRedescribed, pairByChange, type Change } from './byChange';
+import { doubtByChange, nothingReplaced, pairByChange, type Change } from './byChange';
 import { findDrift, recalibration, type Maps } from './drift';
 import type { Locked } from './lock';
-import { createPairing, isLive, liveOrGone, type Group, type Pairing } from './pairing';
-import { longestNudge, placeOf, roundingUnder } from './places';
+import { createPairing, isLive, liveOrGone, type Group, type KeyOf, type Pairing } from './pairing';
+import { blurUnder, longestNudge, placeOf, roundingUnder } from './places';
 import { surveyOf } from './survey';
 import { pairUnmoved } from './unmoved';
-
-/** New reference points leave a marker this close to where they should take it. */
-const EXACT = 0.1;
 
 const isGone = ({ gone }: Locked) => gone;
 
@@ -21,48 +18,45 @@ function loneMove({ same, aloneBy }: Pairing): Change {
 function pairOnSameMap(pairing: Pairing, drift: Transform, nudge: number) {
   const { same, aloneBy } = pairing;
   const rounding = roundingUnder(drift);
-  const blur = drift === IDENTITY ? EXACT : rounding;
+  const blur = blurUnder(drift);
   const [named, alike] = [same('name'), same('name', 'within', 'details')];
+  const everAlone = (keyOf: KeyOf): Change => ({ keyOf, only: aloneBy(keyOf, liveOrGone) });
 
-  pairUnmoved(pairing, rounding);
-  // One thing has happened: a nudge, a return, or a new category, description or name.
-  pairByChange(
-    pairing,
-    [
-      { keyOf: alike, reach: nudge },
-      { keyOf: alike, reach: blur, only: isGone },
-      { keyOf: same('name', 'details'), reach: blur },
-      { keyOf: same('name', 'within'), reach: blur },
-      { keyOf: same('within', 'details'), reach: blur },
-      loneMove(pairing),
-    ],
-    blur,
-  );
-  // Several have, and the name has stayed.
-  pairByChange(
-    pairing,
-    [
-      { keyOf: named, reach: rounding },
-      { keyOf: alike, reach: rounding, only: isGone },
-      { keyOf: named, reach: nudge, fits: (row, record) => !isRedescribed(row, record) },
-    ],
-    rounding,
-  );
-  doubtByChange(
-    pairing,
-    [
-      { keyOf: same('within'), reach: rounding },
-      { keyOf: named, reach: nudge },
-      { keyOf: named, only: aloneBy(named) },
-      ...[named, same('name', 'within'), alike].map((keyOf) => ({
-        keyOf,
-        only: aloneBy(keyOf, liveOrGone),
-      })),
-      // A removed marker's place has been carried through every rescale since, and is less exact.
-      { keyOf: named, reach: nudge / 10, only: isGone },
-    ],
-    'changes',
-  );
+  // One thing has happened: a move, a return, or a new category, description or name.
+  const slight: Change[] = [
+    { keyOf: same('name', 'within', 'details', 'rest'), reach: nudge },
+    loneMove(pairing),
+    { keyOf: alike, reach: blur, only: isGone },
+    { keyOf: same('name', 'details'), reach: blur },
+    { keyOf: same('name', 'within'), reach: blur },
+    { keyOf: same('within', 'details'), reach: blur },
+  ];
+  const greater: Change[] = [
+    { keyOf: named, reach: nudge, fits: nothingReplaced },
+    { keyOf: named, reach: rounding },
+    { keyOf: alike, reach: rounding, only: isGone },
+  ];
+  const tooGreat: Change[] = [
+    { keyOf: named, reach: nudge },
+    { keyOf: same('within'), reach: rounding },
+    { keyOf: named, only: aloneBy(named) },
+    ...[named, same('name', 'within'), alike].map(everAlone),
+    // A removed marker's place has been carried through every rescale since, and is less exact.
+    { keyOf: named, reach: nudge / 10, only: isGone },
+  ];
+
+  pairUnmoved(pairing, blur);
+  pairByChange(pairing, slight, blur);
+  pairByChange(pairing, greater, rounding);
+  doubtByChange(pairing, tooGreat, 'changes');
+}
+
+/** Where nothing shows how the map moved, places mean nothing. */
+function pairWithoutPlaces(pairing: Pairing) {
+  const { same } = pairing;
+  const changes = [{ keyOf: same('name'), only: liveOrGone }, { keyOf: same('within', 'details') }];
+  pairByChange(pairing, [loneMove(pairing)]);
+  doubtByChange(pairing, changes, 'map');
 }
 
 const moved = ({ rows, records }: Group, by: Transform): Group => ({
@@ -81,16 +75,6 @@ export function pairByPlace(stored: Group, typed: Group[], maps: Maps) {
   const open = moved(moved(stored, recalibrated), drift ?? IDENTITY);
   const pairing = createPairing(open, typed);
   if (drift) pairOnSameMap(pairing, drift, longestNudge(maps.now));
-  else {
-    pairByChange(pairing, [loneMove(pairing)]);
-    doubtByChange(
-      pairing,
-      [
-        { keyOf: pairing.same('name'), only: liveOrGone },
-        { keyOf: pairing.same('within', 'details') },
-      ],
-      'map',
-    );
-  }
-  return { pairing, records: open.records };
+  else pairWithoutPlaces(pairing);
+  return { pairing, records: open.records, drift: drift ?? IDENTITY };
 }

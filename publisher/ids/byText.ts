@@ -16,6 +16,8 @@ import {
 } from './pairing';
 import { isSimilar, isSlip } from './slips';
 
+const hasStep = ({ gone, step }: Locked) => !gone && step !== undefined;
+
 /** For each step, the id of the last one before it in its quest that is already paired. */
 function precedents({ pairs }: Pairing, { rows, records }: Group) {
   const known = new Map<Traits, Locked>(pairs);
@@ -42,14 +44,13 @@ export function pairByText(pairing: Pairing, all: Group) {
   const [worded, alike] = [same('name', 'within'), same('name', 'within', 'rest')];
 
   function inSteps(keyOf: KeyOf) {
-    for (const { rows, records } of split(free(), keyOf).filter(isEven)) {
-      if (records[1] && records[1].step === undefined) continue;
+    for (const { rows, records } of split(free(hasStep), keyOf).filter(isEven)) {
       inOrder({ rows: sortBy(rows, 'step'), records: sortBy(records, 'step') });
     }
   }
 
   pairByChange(pairing, [{ keyOf: worded, only: aloneBy(worded) }]);
-  // A lock without steps knows those that recur by their cells alone.
+  // Version 1.0 locked no steps, so there a text that recurs is known only if none of its rows changed.
   const stepless = free(({ gone, step }) => !gone && step === undefined);
   for (const repeats of split(stepless, worded).filter(isEven)) {
     const unchanged = split(repeats, exactly).filter(isEven);

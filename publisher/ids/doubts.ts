@@ -3,10 +3,10 @@
 import compact from 'lodash/compact';
 
 import { quote } from '../problems';
+import { MOST_OFFERED } from './byChange';
 import { LOCK_FILE, type Locked, type Traits } from './lock';
 import type { Doubt, Pairing } from './pairing';
-
-const MOST_OFFERED = 4;
+import { describePoint } from './places';
 
 /** With more markers adrift than this, they share one message. */
 const MOST_ASKED = 8;
@@ -25,7 +25,7 @@ const MAP_QUESTION =
 function describe({ id, name, at, step }: Locked, row: Traits) {
   const facts = compact([
     name !== row.name && quote(name),
-    at && `last at ${Math.round(at.x)}, ${Math.round(at.y)}`,
+    at && `last at ${describePoint(at)}`,
     step !== undefined && `step ${step}`,
   ]);
   return quote(id) + (facts.length > 0 ? ` (${facts.join(', ')})` : '');

@@ -14,7 +14,7 @@ import { byExtent, byRank, searchCrops, searchScales } from './guesses';
 import type { Frame } from './lock';
 import { isEven, isOneToOne } from './pairing';
 import { gapBetween, longestNudge, perAxis, roundingUnder } from './places';
-import { fitOf, type Fit, type Kind } from './survey';
+import { fitOf, type Fit, type Kind, type Move } from './survey';
 
 export interface Maps {
   before: Frame;
@@ -32,12 +32,23 @@ export function recalibration(before: Frame, now: Frame): Transform {
   });
 }
 
+/** A marker with a replaced cell may be another one, so this many more of those are needed. */
+const FOR_REPLACED = 4;
+
+function standApart(moves: Move[], count: number, gap: number) {
+  const apart: Point[] = [];
+  const isApart = (place: Point) => apart.every((other) => gapBetween(place, other) > gap);
+  return moves.some(({ to }) => isApart(to) && apart.push(to) >= count);
+}
+
 /** Whether most markers bear a movement out, and do so in at least this many different places. */
 function isBorneOut({ by, moves, stayed, strays }: Fit, places: number) {
-  const apart: Point[] = [];
-  const isApart = (place: Point) =>
-    apart.every((other) => gapBetween(place, other) > 2 * roundingUnder(by));
-  return stayed > strays && moves.some(({ to }) => isApart(to) && apart.push(to) >= places);
+  const gap = 2 * roundingUnder(by);
+  const sure = moves.filter(({ isSure }) => isSure);
+  return (
+    stayed > strays &&
+    (standApart(sure, places, gap) || standApart(moves, places + FOR_REPLACED, gap))
+  );
 }
 
 /** Whether another movement fits about as well, and takes the markers for other ones. */
@@ -48,11 +59,11 @@ function isRival(other: Fit, { by, moves, misfits }: Fit) {
   return other.misfits <= misfits * CLEAR_MARGIN && disputed.length * 2 > moves.length;
 }
 
-/** Any two markers fit some crop, so one needs a third, and is no rival of a plain movement. */
+/** Any two markers fit some crop, so one needs more of them, and is no rival of a plain movement. */
 function unrivalled(plain: Fit[], crops: Fit[]) {
   const proven = [
     ...plain.filter((fit) => isBorneOut(fit, 2)),
-    ...crops.filter((fit) => isBorneOut(fit, 3)),
+    ...crops.filter((fit) => isBorneOut(fit, fit.misfits === 0 ? 3 : 4)),
   ];
   const best = minBy(proven, 'misfits');
   if (!best) return undefined;
@@ -87,8 +98,8 @@ export function findDrift(kinds: Kind[], { before, now, hasMap }: Maps): Transfo
 
   // The best that a search finds.
   const found = unrivalled(
-    [...declared, ...(hasMap ? [] : searchScales(kinds)).map(fit)],
-    [byRank(kinds), ...searchCrops(kinds)].map(fit),
+    [...declared, ...(hasMap ? [] : compact([even, ...searchScales(kinds)])).map(fit)],
+    searchCrops(kinds).map(fit),
   );
   if (found) return found.by;
 
@@ -101,13 +112,10 @@ export function findDrift(kinds: Kind[], { before, now, hasMap }: Maps): Transfo
   if (shown) return shown;
 
   // Failing those, a plain movement will do if it leaves little but nudges.
-  const leavesNudges = (by: Transform) =>
-    kinds.every(isEven) && fitOf(by, kinds, nudge).misfits === 0;
-  const isStill =
-    (isSameMap || expected.stayed > 0) &&
-    fitOf(expected.by, kinds, nudge).strays <= expected.stayed;
-  return (
-    compact([expected.by, !hasMap && even]).find(leavesNudges) ??
-    (isStill ? expected.by : undefined)
-  );
+  const { strays, misfits } = fitOf(expected.by, kinds, nudge);
+  const noneCameOrWent = kinds.every(isEven);
+  if (noneCameOrWent && misfits === 0) return expected.by;
+  const mayBeRescaled = noneCameOrWent && !hasMap && even && fit(even).stayed >= expected.stayed;
+  if (mayBeRescaled && fitOf(even, kinds, nudge / 2).misfits === 0) return even;
+  return (isSameMap || expected.stayed > 0) && strays <= expected.stayed ? expected.by : undefined;
 }

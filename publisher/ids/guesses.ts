@@ -7,7 +7,6 @@ import { groupBy } from '@/lib/collections';
 import type { Point } from '@/lib/geometry';
 
 import { lineThrough, scaling, transform, type Mapping, type Transform } from '../map/transform';
-import { isEven } from './pairing';
 import { gapBetween, perAxis, placeOf, roundingUnder, sortedAlong, type Placed } from './places';
 import { movesUnder, type Kind, type Move } from './survey';
 
@@ -19,7 +18,7 @@ const LINE_WIDTH = 4;
 const FINALISTS = 6;
 const MOST_GUESSES = 200_000;
 /** How long the search goes on for rivals, once it has a guess that most markers bear out. */
-const GUESSES_A_MARKER = 30;
+const GUESSES_FOR_RIVALS = 3000;
 
 const isLikely = ({ x, y }: Transform) =>
   [x, y].every(({ scale }) => scale >= 1 / GREATEST_RESCALE && scale <= GREATEST_RESCALE);
@@ -45,14 +44,18 @@ function median(values: number[]) {
 }
 
 /**
- * Any movement keeps markers in order, so a kind that has as many as before pairs by rank. The line
+ * Any movement keeps markers in order, so each kind pairs by rank if few came or went. The line
  * is Theil and Sen's median of slopes, which goes through most pairs whatever the others do.
  */
 export const byRank = (kinds: Kind[]): Transform =>
   perAxis((axis) => {
-    const ranked = kinds.filter(isEven).flatMap(({ rows, records }) => {
+    const ranked = kinds.flatMap(({ rows, records }) => {
       const now = sortedAlong(axis, rows);
-      return sortedAlong(axis, records).map((from, rank): Mapping => [from, now[rank] ?? NaN]);
+      const step = (rows.length - 1) / Math.max(1, records.length - 1);
+      return sortedAlong(axis, records).map((from, rank): Mapping => [
+        from,
+        now[Math.round(rank * step)] ?? NaN,
+      ]);
     });
     ranked.sort(([a], [b]) => a - b);
     const half = Math.ceil(ranked.length / 2);
@@ -125,7 +128,6 @@ function bestOf(
   const sample = sampleOf(kinds, SAMPLE_SIZE);
   const glimpse = sampleOf(sample, GLIMPSE);
   const found = new Map<string, { by: Transform; count: number }>();
-  const forRivals = sumBy(kinds, ({ rows }) => rows.length) * GUESSES_A_MARKER;
   let guesses = MOST_GUESSES;
 
   for (const guess of guessesFrom(sample)) {
@@ -137,7 +139,7 @@ function bestOf(
     const by = anchors > 1 ? refined(guess, moves) : guess;
     const count = new Set(moves.map(({ to }) => to)).size;
     if (isLikely(by)) found.set(key, { by, count });
-    if (count * 2 > sample.length) guesses = Math.min(guesses, forRivals);
+    if (count * 2 > sample.length) guesses = Math.min(guesses, GUESSES_FOR_RIVALS);
   }
   return sortBy([...found.values()], ({ count }) => -count)
     .slice(0, FINALISTS)
@@ -146,4 +148,10 @@ function bestOf(
 
 export const searchScales = (kinds: Kind[]) => bestOf(fromOneAnchor, 1, kinds);
 
-export const searchCrops = (kinds: Kind[]) => bestOf(fromTwoAnchors, 2, kinds);
+export function searchCrops(kinds: Kind[]) {
+  function* guessesFrom(sample: Sample) {
+    yield byRank(kinds);
+    yield* fromTwoAnchors(sample);
+  }
+  return bestOf(guessesFrom, 2, kinds);
+}

@@ -1,5 +1,6 @@
 import { groupBy } from '@/lib/collections';
 
+import { IDENTITY } from '../map/transform';
 import { describePlace, quote } from '../problems';
 import type { SourceTable } from '../tables/columns';
 import type { SourceRow } from '../tables/row';
@@ -8,6 +9,7 @@ import { pairByPlace } from './byPlace';
 import { pairByText } from './byText';
 import { questionsOf } from './doubts';
 import type { Maps } from './drift';
+import { inferencesOf } from './inferences';
 import type { Frame, Lock, Traits } from './lock';
 import { makeIds } from './make';
 import { createPairing, exactly, type Group } from './pairing';
@@ -57,13 +59,14 @@ function recognise(table: SourceTable, open: Group, typed: Group[], maps: Maps) 
   const pairing = createPairing(open, typed);
   if (table === 'objectives') pairByText(pairing, open);
   else pairByName(pairing, { canBeRenamed: table !== 'recipes' });
-  return { pairing, records: open.records };
+  return { pairing, records: open.records, drift: IDENTITY };
 }
 
 /** Gives rows their ids, and gathers the lock that will give them the same ones next time. */
 export function createIdentifier(stored: Lock, frame: Frame, { hasMap }: Pick<Maps, 'hasMap'>) {
   const lock: Lock = { frame, ids: { ...stored.ids } };
   const maps = { before: stored.frame ?? frame, now: frame, hasMap };
+  const inferences: string[][] = [];
 
   const identify: Identify = (table, unidentified) => {
     const rows = unidentified.map((one) => ({ ...one, id: one.row.text('id') }));
@@ -91,10 +94,12 @@ export function createIdentifier(stored: Lock, frame: Frame, { hasMap }: Pick<Ma
       records: known.filter((one) => !claimed.has(keyOf(one))),
     };
 
-    const { pairing, records } = recognise(table, open, typed, maps);
+    const { pairing, records, drift } = recognise(table, open, typed, maps);
     for (const [one, message] of questionsOf(pairing)) {
       lacking.get(one)?.row.error('id', message);
     }
+
+    inferences.push(inferencesOf(pairing, drift, (one) => lacking.get(one)?.row));
 
     const ids = new Map(Array.from(pairing.pairs, ([one, { id }]) => [one, id]));
     const fresh = open.rows.filter((one) => !ids.has(one));
@@ -112,5 +117,5 @@ export function createIdentifier(stored: Lock, frame: Frame, { hasMap }: Pick<Ma
     return rows;
   };
 
-  return { identify, lock };
+  return { identify, lock, inferences: () => inferences.flat() };
 }

@@ -72,7 +72,6 @@ export function createPairing(open: Group, typed: Group[]) {
   return {
     pairs,
     doubts,
-    leftOf,
     inOrder,
     doubt,
 

@@ -1,12 +1,13 @@
 import type { Point } from '@/lib/geometry';
 
-import type { Transform } from '../map/transform';
+import { IDENTITY, type Transform } from '../map/transform';
 import type { Frame, Traits } from './lock';
 
-const SAME_SPOT = 2;
-
 /** How far rounding can move a marker, before and after the map has moved in this way. */
-export const roundingUnder = ({ x, y }: Transform) => SAME_SPOT * Math.max(1, x.scale, y.scale);
+export const roundingUnder = ({ x, y }: Transform) => 1 + Math.max(1, x.scale, y.scale);
+
+/** How far an untouched marker can be from its record. Places are kept to hundredths of a pixel. */
+export const blurUnder = (drift: Transform) => (drift === IDENTITY ? 0.1 : roundingUnder(drift));
 
 /** How far a marker with namesakes may move. Any further, and it is taken for another one. */
 export const longestNudge = ({ width, height }: Frame) =>
@@ -32,3 +33,5 @@ export const perAxis = <Value>(valueOf: (axis: keyof Point) => Value) => ({
 
 export const sortedAlong = (axis: keyof Point, markers: Placed[]) =>
   markers.map((one) => placeOf(one)[axis]).sort((a, b) => a - b);
+
+export const describePoint = ({ x, y }: Point) => `${Math.round(x)}, ${Math.round(y)}`;

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 
 import { fold } from '@/lib/search';
 
-/** One letter makes another word of too many shorter ones: bear and boar, fiend and friend. */
+/** One letter makes another word of too many shorter ones: bear and boar, bat and boat. */
 const SHORTEST_MISSPELT = 6;
 
 const NUMERAL = /\p{N}|^[ivxlc]+$/u;
@@ -11,15 +11,16 @@ const NUMERAL = /\p{N}|^[ivxlc]+$/u;
 const wordsOf = (text: string): string[] =>
   fold(text).match(/[-+]?\p{N}+(?:\S\p{N}+)*|[\p{L}\p{M}]+|[\p{S}%]/gu) ?? [];
 
+const undoubled = (word: string) => word.replace(/(.)\1+/gu, '$1');
+
 function isMisspelling(a: string, b: string) {
   const at = a.split('').findIndex((letter, index) => letter !== b[index]);
   if (at === 0 || NUMERAL.test(a) || NUMERAL.test(b)) return false;
   // In scripts without spaces, one character can be a word.
   if (!/^[\p{Ll}\p{M}]+$/u.test(a + b)) return false;
   const swapped = a.slice(0, at) + a.charAt(at + 1) + a.charAt(at) + a.slice(at + 2);
-  return (
-    swapped === b || (Math.min(a.length, b.length) >= SHORTEST_MISSPELT && distance(a, b) === 1)
-  );
+  if (swapped === b || undoubled(a) === undoubled(b)) return true;
+  return Math.max(a.length, b.length) >= SHORTEST_MISSPELT && distance(a, b) === 1;
 }
 
 /** Whether two texts differ only in case, accents, punctuation and the spelling of one word. */

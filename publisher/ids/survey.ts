@@ -2,6 +2,7 @@
 import sumBy from 'lodash/sumBy';
 
 import { transform, type Transform } from '../map/transform';
+import { nothingReplaced } from './byChange';
 import type { Traits } from './lock';
 import { finderOf } from './nearest';
 import { isEven, split, type Group } from './pairing';
@@ -12,9 +13,9 @@ export interface Kind extends Group {
   rowsNear: ReturnType<typeof finderOf<Traits>>;
 }
 
-const looksOf = ({ within, details }: Traits) => `${within} ${details}`;
+const looksOf = ({ within, details, rest }: Traits) => `${within} ${details} ${rest}`;
 
-/** Namesakes are told apart by a category and description that as many have as before. */
+/** Namesakes are told apart by their other cells, where as many have those as before. */
 function kindsOf(namesakes: Group) {
   const intact = split(namesakes, looksOf).filter(isEven);
   const looks = new Set(intact.flatMap(({ rows }) => rows.slice(0, 1).map(looksOf)));
@@ -37,6 +38,7 @@ export const movesUnder = (by: Transform, kinds: Kind[], reach = roundingUnder(b
       rowsNear(transform(by, placeOf(record)), reach).map((row) => ({
         from: placeOf(record),
         to: placeOf(row),
+        isSure: nothingReplaced(row, record),
       })),
     ),
   );

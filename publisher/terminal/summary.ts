@@ -1,6 +1,7 @@
 import { countOf, formatCount, someOf } from '@/lib/format';
 import { CONTENT_TABLES, type Content, type TableName } from '@/lib/schema';
 
+import type { CheckedSource } from '../check';
 import { LOCK_FILE } from '../ids/lock';
 import { describeProblems, quote } from '../problems';
 import type { Release } from '../publish';
@@ -22,7 +23,7 @@ const rowsOf = (table: TableName, count: number) => countOf(count, ...NOUNS[tabl
 
 const named = ({ id, name }: Mention) => (id === name ? id : `${id} ${quote(name)}`);
 
-export function describeContent(content: Content) {
+function describeContent(content: Content) {
   const counts = CONTENT_TABLES.flatMap((table) => {
     const count = content[table]?.length;
     return count ? rowsOf(table, count) : [];
@@ -44,12 +45,26 @@ function describeChanges(changes: TableChanges): string[] {
   ].flat();
 }
 
+/** Every one is named, since each may pass a player's progress on to a new row. */
+function describeInferences({ inferences }: CheckedSource) {
+  const heading = 'These kept their ids. If one is really a new row, give it an unused id:';
+  return inferences.length > 0 ? [[heading, ...inferences].join('\n  ')] : [];
+}
+
+export const describeCheck = (checked: CheckedSource) =>
+  [
+    `Read ${describeContent(checked.content)}`,
+    ...describeInferences(checked),
+    describeProblems(checked.problems),
+  ].join('\n');
+
 export function describeRelease(release: Release) {
   const { manifest, previous, content, problems, changes, tiles, hasNewLock } = release;
   const { version, mapWidth, mapHeight, maxZoom } = manifest;
   return [
     ...(problems.length > 0 ? [describeProblems(problems)] : []),
     ...(previous ? changes.flatMap(describeChanges) : [`Added ${describeContent(content)}`]),
+    ...describeInferences(release),
     `Map: ${mapWidth}x${mapHeight}, zoom 0-${maxZoom}, ${countOf(tiles.total, 'tile')} ` +
       `(${formatCount(tiles.drawn)} new, ${formatCount(tiles.total - tiles.drawn)} reused).`,
     ...(hasNewLock ? [`Updated ${LOCK_FILE}: commit it with the source.`] : []),

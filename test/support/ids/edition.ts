@@ -21,7 +21,7 @@ export function editionOf(source, stored: Lock, frame: Frame = ANY_FRAME, hasMap
       return [file, { rows, isComplete: true }];
     }),
   );
-  const { identify, lock } = createIdentifier(stored, frame, { hasMap });
+  const { identify, lock, inferences } = createIdentifier(stored, frame, { hasMap });
   const content = buildContent({
     tables,
     markers: tables.markers.rows.map((row) => ({
@@ -35,5 +35,5 @@ export function editionOf(source, stored: Lock, frame: Frame = ANY_FRAME, hasMap
   });
   // The lock file keeps its records by id, not in the order of the rows.
   for (const records of Object.values(lock.ids)) records.sort((a, b) => (a.id < b.id ? -1 : 1));
-  return { content, lock, errors };
+  return { content, lock, errors, inferences: inferences() };
 }

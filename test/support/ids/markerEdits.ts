@@ -56,16 +56,18 @@ export function randomWorld(random: Random) {
   const gapFor = (steps) => Math.min(random.pick([20, 50, 100, 250, 500]), (side / 2 / steps) | 0);
   const layout = random.pick(Object.keys(LAYOUTS));
   const placeOf = LAYOUTS[layout]({ random, anywhere, start, gapFor, count });
-  const [names, categories, descriptions] = [
+  const [names, categories, descriptions, regions] = [
     random.pick([1, 1, 1, 2, 5, 1000]),
     random.pick([1, 1, 1, 2]),
     random.pick([0, 0, 0, 2, 1000]),
+    random.pick([0, 0, 0, 0, 3]),
   ];
   const create = (key) => ({
     key,
     name: `Chest ${whole(random, 1, names)}`,
     category: `c${whole(random, 1, categories)}`,
     description: descriptions ? `Note ${whole(random, 1, descriptions)}` : '',
+    region: regions ? `Region ${whole(random, 1, regions)}` : '',
     ...placeOf(key),
   });
   return worldOf(times(count, create), { x: side, y: side }, random, create);
@@ -120,6 +122,11 @@ function moveMap(world, by, size, precision = world.precision) {
       );
     }
   }
+  const { create } = world;
+  world.create = (key) => {
+    const marker = create(key);
+    return { ...marker, ...perAxis((axis) => along(by[axis], marker[axis])) };
+  };
   Object.assign(world, { size: perAxis((axis) => Math.round(size[axis])), precision });
 }
 

@@ -10,7 +10,11 @@ const ROUNDING = 4;
 
 const gap = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 const agree = (a, b, ...cells) => cells.every((cell) => a[cell] === b[cell]);
-const isAlike = (a, b) => agree(a, b, 'name', 'category', 'description');
+const isAlike = (a, b) => agree(a, b, 'name', 'category', 'description', 'region');
+const isAnother = (a, b) =>
+  ['description', 'region'].some((cell) => a[cell] && b[cell] && !agree(a, b, cell));
+const standsAt = (world, one, was) =>
+  [shown(world, was), was.written].some((place) => gap(shown(world, one), place) < 0.1);
 const isUnedited = (one) => one.was && isAlike(one, one.was) && gap(one, one.was) === 0;
 
 function nudgeIn(world) {
@@ -49,9 +53,7 @@ function sameFilesAs(world, row, old, { owners, before }) {
   const [noneCame, noneWent] = [world.markers, before].map(({ length }) => length === moves.length);
   const hasReturned = !before.includes(old);
 
-  const isAsWas = (one, { was }) =>
-    isAlike(one, was) &&
-    [shown(world, was), was.written].some((place) => gap(shown(world, one), place) === 0);
+  const isAsWas = (one, { was }) => isAlike(one, was) && standsAt(world, one, was);
   if (isAsWas(row, old)) return 'unchanged';
   if (moves.every(({ was, now }) => isAlike(was, now))) {
     const stood = moves.every(({ was, now }) => gap(was.written, shown(world, now)) === 0);
@@ -82,8 +84,7 @@ function sameFilesAs(world, row, old, { owners, before }) {
         isAlike(one, one.was) &&
         gap(one, one.was) < Math.min(2 * gap(row, old.was), nudgeIn(world) - ROUNDING),
     );
-  const isAnother = row.description && old.was.description && !agree(row, old.was, 'description');
-  return !isContested && !isAnother && 'nudge';
+  return !isContested && !isAnother(row, old.was) && 'nudge';
 }
 
 /** Markers at the world's corners that have hardly moved on it. */
@@ -106,15 +107,15 @@ export const MARKER_TRIAL = {
   createWorld: randomWorld,
   rowsOf: ({ markers }) => markers,
   sameFilesAs,
-  isPromised: (world, row, hasReturned) =>
-    isPromised(world, row.was, row, { hasReturned, slack: -ROUNDING }),
+  needsNoMention: (world, row, { was }) =>
+    agree(row, was, 'name', 'category') && !isAnother(row, was) && standsAt(world, row, was),
   snapshot: (world, { was, key, id, ...marker }) => ({ ...marker, written: shown(world, marker) }),
   farApart,
 
   publish(world, lock, typed) {
     const markers = world.markers.map((marker) => {
-      const { name, category, description, x, y } = shown(world, marker);
-      return { id: typed.get(marker), name, category, description, x, y };
+      const { name, category, description, region, x, y } = shown(world, marker);
+      return { id: typed.get(marker), name, category, description, region, x, y };
     });
     return editionOf({ markers }, lock, frameOf(world), world.hasMap);
   },

@@ -9,14 +9,15 @@ const MOST_ROUNDS = 8;
 
 /**
  * What became of an edition, from the worst:
- * - wrong: a row got another's id.
+ * - silent: a row got another's id, and the list of changes does not show it.
  * - stuck: answering the questions did not get it published.
- * - lost: a row got a new id, although the docs promise it its old one.
- * - alike: a row got another's id, in files that a promised edit gives too.
- * - asked: it was refused, and right once the questions were answered.
- * - listed: a row that changed beyond the promises counts as removed, so `publish` stops.
+ * - wrong: a row got another's id, which only the list of changes shows.
+ * - alike: the same, in the very files that one innocent edit gives.
+ * - anew: a removed row came back and got a new id.
+ * - asked: it was refused, and no id was wrong once the questions were answered.
+ * - dropped: a row was not known again, so `publish` stops and lists its id as removed.
  */
-const VERDICTS = ['wrong', 'stuck', 'lost', 'alike', 'asked', 'listed', 'right'];
+const VERDICTS = ['silent', 'stuck', 'wrong', 'alike', 'anew', 'asked', 'dropped', 'right'];
 
 function publishAnswering(trial, world, lock, before) {
   const rows = trial.rowsOf(world);
@@ -72,9 +73,11 @@ export function* editionsOf(trial, seed: string) {
     function judge(row) {
       const old = owners.get(row);
       if (old === row || (!old && !row.id)) return 'right';
-      if (!old && ids.includes(row.id)) return 'listed';
-      if (!old) return trial.isPromised(world, row, !before.includes(row)) ? 'lost' : 'listed';
-      const excuse = trial.sameFilesAs(world, row, old, { owners, before, typed: edition.typed });
+      if (!old) return before.includes(row) ? 'dropped' : 'anew';
+      const isListed = (line) => line.includes(`: ${old.id} "`) || line.startsWith('All markers');
+      const excuse = trial.sameFilesAs(world, row, old, { owners, before });
+      if (!trial.needsNoMention(world, row, old) && !edition.inferences.some(isListed))
+        return 'silent';
       if (excuse) excuses.add(excuse);
       return excuse ? 'alike' : 'wrong';
     }
