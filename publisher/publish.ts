@@ -49,7 +49,7 @@ function refuseDrops(changes: TableChanges[]) {
   const advice =
     'Nothing was published, since dropping an id hides the progress that players have on it.\n' +
     'If a row was only renamed or moved, put its old id in its id column. If it is really gone, ' +
-    'publish with --drop-ids.';
+    "publish with --drop-ids.\nAn objective's or a category's id is the part after the slash.";
   throw new Refusal([...dropped, advice].join('\n'));
 }
 

@@ -141,6 +141,17 @@ test('other columns become stats, in which typed text stays text', async () => {
   });
 });
 
+test('full-width digits are numbers, and raised ones are not', async () => {
+  const { entries, recipes, markers } = await contentOf({
+    'entries/tools.csv': lines('name,tier,Weight,Cold,Area', 'Axe,３,１２．５,－４,10²', 'Log'),
+    'recipes.csv': lines('output,quantity,ingredients', 'Axe,２,１０ x Log'),
+    'markers/trees.csv': lines('name,x,y', 'Pine,６４０,９０'),
+  });
+  expect(entries[0]).toMatchObject({ tier: 3, stats: { Weight: 12.5, Cold: -4, Area: '10²' } });
+  expect(recipes).toMatchObject([{ outputQty: 2, ingredients: [{ entryId: 'log', qty: 10 }] }]);
+  expect(markers).toMatchObject([{ x: 640, y: 90 }]);
+});
+
 test('a wildcard in ignore spares the fields', async () => {
   const { entries } = await contentOf({
     'wildmark.yaml': "ignore: ['*', tier]",

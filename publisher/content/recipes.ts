@@ -13,7 +13,7 @@ interface Ingredient {
   qty: number;
 }
 
-const AMOUNT = String.raw`(?<amount>-?\d[\d.,]*)`;
+const AMOUNT = String.raw`(?<amount>-?[\d０-９][\d０-９.,]*)`;
 const WAYS_TO_WRITE = [
   String.raw`^${AMOUNT}\s*(?:x\s|[×*])\s*(?<name>.+)$`,
   String.raw`^(?<name>.+)(?:\sx|[×*:])\s*${AMOUNT}$`,

@@ -3,6 +3,7 @@ import type { Tier } from '@/lib/schema';
 
 import { describePlace } from '../problems';
 import type { Table } from '../source/tables';
+import { narrowed } from '../tables/numbers';
 import type { SourceRow } from '../tables/row';
 import { createLookup } from './lookup';
 
@@ -38,7 +39,7 @@ export function readTiers({ rows, isComplete }: Table) {
   function levelOf(row: SourceRow): number {
     const text = row.optional('tier');
     if (text === undefined) return 0;
-    if (!LOOKS_NUMERIC.test(text)) return Number(lookup.resolve(row, 'tier', text)) || 0;
+    if (!LOOKS_NUMERIC.test(narrowed(text))) return Number(lookup.resolve(row, 'tier', text)) || 0;
     const level = row.integer('tier');
     if (level !== undefined && !levels.has(level) && isComplete) {
       row.warn('tier', `There is no tier ${level}, so it is shown in grey.`);

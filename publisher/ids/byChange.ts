@@ -123,7 +123,8 @@ export function pairByChange(pairing: Pairing, changes: Change[], blur = 0) {
 }
 
 /** A cell that is filled or emptied says nothing against its row. One that is replaced does. */
+export const isReplaced = (now?: string, before?: string) =>
+  Boolean(now && before) && now !== before;
+
 export const nothingReplaced = (row: Traits, record: Traits) =>
-  (['details', 'rest'] as const).every(
-    (trait) => !row[trait] || !record[trait] || row[trait] === record[trait],
-  );
+  !isReplaced(row.details, record.details) && !isReplaced(row.rest, record.rest);

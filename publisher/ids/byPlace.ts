@@ -1,5 +1,5 @@
 import { IDENTITY, transform, type Transform } from '../map/transform';
-import { doubtByChange, nothingReplaced, pairByChange, type Change } from './byChange';
+import { doubtByChange, isReplaced, nothingReplaced, pairByChange, type Change } from './byChange';
 import { findDrift, recalibration, type Maps } from './drift';
 import type { Locked } from './lock';
 import { createPairing, isLive, liveOrGone, type Group, type KeyOf, type Pairing } from './pairing';
@@ -20,6 +20,12 @@ function pairOnSameMap(pairing: Pairing, drift: Transform, nudge: number) {
   const rounding = roundingUnder(drift);
   const blur = blurUnder(drift);
   const [named, alike] = [same('name'), same('name', 'within', 'details')];
+  const renamed = same('within', 'details');
+  const inPlace = (keyOf: KeyOf): Change => ({
+    keyOf,
+    reach: blur,
+    fits: (row, record) => !isReplaced(row.rest, record.rest),
+  });
   const everAlone = (keyOf: KeyOf): Change => ({ keyOf, only: aloneBy(keyOf, liveOrGone) });
 
   // One thing has happened: a move, a return, or a new category, description or name.
@@ -27,15 +33,14 @@ function pairOnSameMap(pairing: Pairing, drift: Transform, nudge: number) {
     { keyOf: same('name', 'within', 'details', 'rest'), reach: nudge },
     loneMove(pairing),
     { keyOf: alike, reach: blur, only: isGone },
-    { keyOf: same('name', 'details'), reach: blur },
-    { keyOf: same('name', 'within'), reach: blur },
-    { keyOf: same('within', 'details'), reach: blur },
+    ...[same('name', 'details'), same('name', 'within'), renamed].map(inPlace),
   ];
-  const greater: Change[] = [
-    { keyOf: named, reach: nudge, fits: nothingReplaced },
+  const severalInPlace: Change[] = [
     { keyOf: named, reach: rounding },
+    { keyOf: renamed, reach: rounding },
     { keyOf: alike, reach: rounding, only: isGone },
   ];
+  const nudgedAndEdited: Change = { keyOf: named, reach: nudge, fits: nothingReplaced };
   const tooGreat: Change[] = [
     { keyOf: named, reach: nudge },
     { keyOf: same('within'), reach: rounding },
@@ -47,7 +52,8 @@ function pairOnSameMap(pairing: Pairing, drift: Transform, nudge: number) {
 
   pairUnmoved(pairing, blur);
   pairByChange(pairing, slight, blur);
-  pairByChange(pairing, greater, rounding);
+  pairByChange(pairing, severalInPlace, rounding);
+  pairByChange(pairing, [nudgedAndEdited], rounding);
   doubtByChange(pairing, tooGreat, 'changes');
 }
 

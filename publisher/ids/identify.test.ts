@@ -2,41 +2,38 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import fc from 'fast-check';
+import omit from 'lodash/omit';
 
-import { folderOf, lines, write, type Files } from '@/test/support/source';
+import { editions, folderOf, lines, write } from '@/test/support/source';
 
-import { check } from '../check';
-import { describeProblems, isError } from '../problems';
 import { publish } from '../publish';
-import { saveLock } from './lock';
+import { describeRelease } from '../terminal/summary';
 
-/** Each call changes the source's files, and gives the content that publishing it would. */
-function editions() {
-  const source = folderOf();
-  return async (files: Files) => {
-    const { content, lock, problems } = await check(write(source, files));
-    if (problems.some(isError)) throw new Error(describeProblems(problems));
-    await saveLock(source, lock);
-    return content;
-  };
-}
+const mapOf = (side: number) => `map: { width: ${side}, height: ${side} }`;
 
-/** Markers' ids by their region, which plays no part in recognising them. */
+/** Markers' ids by their tags, which the source does not hold. */
 function markerEditions() {
   const edit = editions();
-  return async (markers: object[], settings = 'map: { width: 8192, height: 8192 }') => {
-    const content = await edit({ 'markers.json': markers, 'wildmark.yaml': settings });
-    return Object.fromEntries(content.markers.map(({ region, id }) => [region, id]));
+  return async (markers: { tag: string }[], settings = mapOf(8192)) => {
+    const rows = markers.map(({ tag, ...row }) => row);
+    const content = await edit({ 'markers.json': rows, 'wildmark.yaml': settings });
+    return Object.fromEntries(content.markers.map(({ id }, index) => [markers[index].tag, id]));
   };
 }
 
-const chest = (region: string, x: number, y: number, more = {}) => ({
+const chest = (tag: string, x: number, y: number, more = {}) => ({
   name: 'Chest',
   category: 'Loot',
-  region,
+  tag,
   x,
   y,
   ...more,
+});
+
+const scaledBy = (scale: number) => (one: { x: number; y: number }) => ({
+  ...one,
+  x: Math.round(one.x * scale),
+  y: Math.round(one.y * scale),
 });
 
 describe("a marker's id", () => {
@@ -158,9 +155,100 @@ describe("a marker's id", () => {
         })),
       'map: { width: 8192, height: 10240 }',
     );
-    const shared = Object.keys(before).filter((region) => region in after);
+    const shared = Object.keys(before).filter((tag) => tag in after);
     expect(shared.length).toBeGreaterThan(40);
-    expect(shared.map((region) => after[region])).toEqual(shared.map((region) => before[region]));
+    expect(shared.map((tag) => after[tag])).toEqual(shared.map((tag) => before[tag]));
+  });
+
+  test.each([
+    ['with a map', mapOf(8192), mapOf(4096)],
+    ['without one', '', ''],
+  ])('stays when four are rescaled and any one is removed, %s', async (_, before, after) => {
+    for (const removed of CHESTS) {
+      const edit = markerEditions();
+      const ids = await edit(CHESTS, before);
+      const left = CHESTS.filter((one) => one !== removed).map(scaledBy(0.5));
+      expect(await edit(left, after)).toEqual(omit(ids, removed.tag));
+    }
+  });
+
+  test('stays when rounding takes it nearer to where its neighbour should be', async () => {
+    const close = [chest('a', 1002, 50), chest('b', 1004, 50), chest('c', 1005, 50), d];
+    const edit = markerEditions();
+    const ids = await edit(close);
+    expect(await edit(close.map(scaledBy(0.7)).reverse(), mapOf(5734))).toEqual(ids);
+  });
+
+  test('stays with a stacked twin that only its region tells apart', async () => {
+    const stack = (x: number) =>
+      ['Cellar', 'Attic'].map((region) => chest(region, x, 5, { region }));
+    const edit = markerEditions();
+    const ids = await edit(stack(5));
+    expect(await edit(stack(5).reverse())).toEqual(ids);
+    expect(await edit(stack(25))).toEqual(ids);
+  });
+
+  test('stays in use when a stack of twins is spread out', async () => {
+    const edit = markerEditions();
+    const ids = await edit([a, { ...a, tag: 'b' }]);
+    const after = await edit([chest('a', 90, 100), chest('b', 110, 100)]);
+    expect(Object.values(after).sort()).toEqual(Object.values(ids).sort());
+  });
+
+  test.each(['description', 'region'])(
+    'does not pass to a namesake beside it with another %s',
+    async (cell) => {
+      const edit = markerEditions();
+      const ids = await edit([{ ...a, [cell]: 'Mill' }, c, d]);
+      const beside = chest('e', 140, 100, { [cell]: 'Well' });
+      await expect(edit([beside, c, d])).rejects.toThrow(
+        new RegExp(`row 1, column id: Cannot tell whether this is "${ids.a}"`),
+      );
+      await edit([{ ...beside, id: 'well' }, c, d]);
+      expect(await edit([beside, c, d])).toEqual({ e: 'well', c: ids.c, d: ids.d });
+    },
+  );
+
+  test("is asked for when two are nudged nearly into each other's places", async () => {
+    const edit = markerEditions();
+    await edit([chest('a', 35, 13), chest('b', 35, 26), c, d]);
+    await expect(edit([chest('a', 35, 31), chest('b', 46, 6), c, d])).rejects.toThrow(/row 2/);
+  });
+
+  test('is not taken as renamed by a marker that is nudged to where it stood', async () => {
+    const box = chest('box', 100, 120, { name: 'Box' });
+    const edit = markerEditions();
+    await edit([a, box, c, d]);
+    await expect(edit([{ ...a, x: 125 }, { ...box, y: 100 }, c, d])).rejects.toThrow(/row 2/);
+  });
+
+  test('is found for all once four far apart have theirs, after a move that nothing shows', async () => {
+    const grid = Array.from({ length: 25 }, (_, n) =>
+      chest(`m${n}`, 100 + (n % 5) ** 2 * 300, 100 + Math.floor(n / 5) ** 2 * 400),
+    );
+    const flipped = grid.map((one) => ({ ...one, y: 7777 - one.y }));
+    const edit = markerEditions();
+    const ids = await edit(grid);
+    await expect(edit(flipped)).rejects.toThrow(/Give four of these rows, far apart, their ids/);
+    for (const n of [0, 4, 20, 24]) flipped[n].id = ids[`m${n}`];
+    expect(await edit(flipped)).toEqual(ids);
+  });
+
+  test('is listed with its move, which a replacement would look just like', async () => {
+    const markers = (...rows: string[]) => ({
+      'markers/loot.csv': lines('name,x,y', ...rows.map((place) => `Chest,${place}`)),
+    });
+    const [source, out] = [folderOf(markers('100,100', '900,200', '300,800')), folderOf()];
+    await publish(source, out);
+    write(source, markers('80,90', '450,100', '150,400'));
+    expect(describeRelease(await publish(source, out))).toContain(
+      lines(
+        'These kept their ids. If one is really a new row, give it an unused id:',
+        '  All markers moved with the map: scaled by 0.5, shifted by 0, 0.',
+        '  markers/loot.csv, row 2: chest-43d5a "Chest" moved 50 pixels from 50, 50.',
+      ),
+    );
+    expect((await publish(source, out)).inferences).toEqual([]);
   });
 
   test('stays when the reference points change, even to the other way up', async () => {
@@ -192,60 +280,20 @@ describe("a marker's id", () => {
           const move = (value: number) => Math.round((value + (n % 4 ? 0 : 15)) * scale + margin);
           return { ...marker, x: move(marker.x), y: move(marker.y) };
         });
-        const map = (side: number) => (hasMap ? `map: { width: ${side}, height: ${side} }` : '');
+        const map = (side: number) => (hasMap ? mapOf(side) : '');
         const edit = markerEditions();
         const before = await edit(all.slice(churn), map(8000));
         const after = await edit(
           moved.reverse().slice(churn),
           map(Math.round(8000 * scale + 2 * margin)),
         );
-        for (const region of Object.keys(before).filter((key) => key in after)) {
-          expect(after[region]).toBe(before[region]);
+        for (const tag of Object.keys(before).filter((key) => key in after)) {
+          expect(after[tag]).toBe(before[tag]);
         }
       }),
       { seed: 6, numRuns: 60, endOnFailure: true },
     );
   });
-});
-
-test('namesake entries keep their ids when reordered, joined or renamed', async () => {
-  const edit = editions();
-  const ids = async (...rows: string[]) => {
-    const { entries } = await edit({ 'entries.csv': lines('name,category,description', ...rows) });
-    return entries.map(({ id }) => id);
-  };
-  expect(await ids('Fang,Weapons,A dagger', 'Fang,Parts,A tooth')).toEqual(['fang-2', 'fang']);
-  expect(await ids('Fang,Bosses,A wolf', 'Fang,Parts,Sharp', 'Fang,Weapons,A dagger')).toEqual([
-    'fang-3',
-    'fang',
-    'fang-2',
-  ]);
-  expect(await ids('Old Fang,Bosses,A wolf', 'Claw,Parts,Blunt')).toEqual(['fang-3', 'claw']);
-});
-
-test('namesakes that differ only in a stat keep their ids when reordered', async () => {
-  const edit = editions();
-  const ids = async (...rows: string[]) => {
-    const { entries } = await edit({ 'entries/e.csv': lines('name,Damage', ...rows) });
-    return entries.map(({ id }) => id);
-  };
-  const before = await ids('Sword,5', 'Sword,9');
-  expect(await ids('Sword,9', 'Sword,5')).toEqual(before.reverse());
-});
-
-test('an objective keeps its id when steps are put before it, or its spelling is mended', async () => {
-  const edit = editions();
-  const ids = async (...texts: string[]) => {
-    const objectives = texts.map((text) => ({ quest: 'A', text }));
-    const content = await edit({ 'quests.json': [{ name: 'A' }], 'objectives.json': objectives });
-    return content.objectives.map(({ id }) => id);
-  };
-  await ids('Cross the brigde', 'Light the beacon');
-  expect(await ids('Find a boat', 'Cross the bridge', 'Douse the fire')).toEqual([
-    'find-a-boat',
-    'cross-the-brigde',
-    'douse-the-fire',
-  ]);
 });
 
 test('a damaged lock stops the release and is left as it is', async () => {

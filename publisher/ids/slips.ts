@@ -2,14 +2,20 @@ import { distance } from 'fastest-levenshtein';
 
 import { fold } from '@/lib/search';
 
-/** One letter makes another word of too many shorter ones: bear and boar, bat and boat. */
-const SHORTEST_MISSPELT = 6;
+/** One letter makes another word of too many shorter ones: horse and house, bat and boat. */
+const SHORTEST_MISTYPED = 6;
+const SHORTEST_CLIPPED = 5;
 
 const NUMERAL = /\p{N}|^[ivxlc]+$/u;
 
 /** Signs and marks within a number are part of it: 1.5 is not 15. */
 const wordsOf = (text: string): string[] =>
   fold(text).match(/[-+]?\p{N}+(?:\S\p{N}+)*|[\p{L}\p{M}]+|[\p{S}%]/gu) ?? [];
+
+const unrepeated = (words: string[]) =>
+  words.filter((word, at) => word !== words[at - 1] || NUMERAL.test(word));
+
+const unspaced = (words: string[]) => words.join(' ').replace(/ (?!\p{N})/gu, '');
 
 const undoubled = (word: string) => word.replace(/(.)\1+/gu, '$1');
 
@@ -20,12 +26,14 @@ function isMisspelling(a: string, b: string) {
   if (!/^[\p{Ll}\p{M}]+$/u.test(a + b)) return false;
   const swapped = a.slice(0, at) + a.charAt(at + 1) + a.charAt(at) + a.slice(at + 2);
   if (swapped === b || undoubled(a) === undoubled(b)) return true;
-  return Math.max(a.length, b.length) >= SHORTEST_MISSPELT && distance(a, b) === 1;
+  const shortest = a.length === b.length ? SHORTEST_MISTYPED : SHORTEST_CLIPPED;
+  return Math.max(a.length, b.length) >= shortest && distance(a, b) === 1;
 }
 
-/** Whether two texts differ only in case, accents, punctuation and the spelling of one word. */
+/** Whether two texts differ only in case, accents, punctuation, spaces or one word's spelling. */
 export function isSlip(text: string, other: string) {
-  const [words, others] = [wordsOf(text), wordsOf(other)];
+  const [words, others] = [unrepeated(wordsOf(text)), unrepeated(wordsOf(other))];
+  if (unspaced(words) === unspaced(others)) return true;
   const changed = words.flatMap((word, at) => (word === others[at] ? [] : { word, at }));
   return (
     words.length === others.length &&

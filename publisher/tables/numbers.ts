@@ -13,9 +13,13 @@ const shape = (mark: string, grouping: string) =>
 
 const SHAPES = { '.': shape('.', ','), ',': shape(',', '.') };
 
+/** East Asian keyboards type １２．５. Only those forms are narrowed, since NFKC makes 102 of 10². */
+export const narrowed = (text: string) =>
+  text.replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
+
 /** The number as a program writes it, such as -1234.50, if the text is one under this mark. */
 function plainForm(text: string, mark: DecimalMark) {
-  const [, sign, whole = '', fraction, exponent = ''] = SHAPES[mark].exec(text) ?? [];
+  const [, sign, whole = '', fraction, exponent = ''] = SHAPES[mark].exec(narrowed(text)) ?? [];
   if (sign === undefined) return undefined;
   const digits = whole.replace(/\D/g, '') + (fraction ? `.${fraction}` : '');
   return sign.replace('−', '-') + digits + exponent;
@@ -40,10 +44,12 @@ export function decimalMarkOf(cells: unknown[], delimiter = ','): DecimalMark | 
   const seen = new Set<DecimalMark>();
   for (const cell of cells) {
     if (typeof cell !== 'string') continue;
-    const [only, other] = MARKS.filter((mark) => SHAPES[mark].test(cell));
+    const [only, other] = MARKS.filter((mark) => SHAPES[mark].test(narrowed(cell)));
     if (only && !other) seen.add(only);
   }
   if (seen.size > 0) return seen.size === 1 ? [...seen][0] : undefined;
-  const hasCommas = cells.some((cell) => typeof cell === 'string' && /^\W?\d+,\d{3}$/.test(cell));
+  const hasCommas = cells.some(
+    (cell) => typeof cell === 'string' && /^\W?\d+,\d{3}$/.test(narrowed(cell)),
+  );
   return delimiter === ',' && !hasCommas ? '.' : undefined;
 }

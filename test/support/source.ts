@@ -6,7 +6,8 @@ import sharp from 'sharp';
 
 import { check } from '@/publisher/check';
 import { filesUnder, sha256 } from '@/publisher/files';
-import { describeProblems } from '@/publisher/problems';
+import { saveLock } from '@/publisher/ids/lock';
+import { describeProblems, isError } from '@/publisher/problems';
 
 /** File contents by path. Anything but text and bytes is written as JSON. */
 export type Files = Record<string, unknown>;
@@ -36,6 +37,17 @@ export async function contentOf(files: Files) {
   const { problems, content } = await check(folderOf(files));
   expect(problems).toEqual([]);
   return content;
+}
+
+/** Each call changes a source's files, and gives the content that publishing it would. */
+export function editions() {
+  const source = folderOf();
+  return async (files: Files) => {
+    const { content, lock, problems } = await check(write(source, files));
+    if (problems.some(isError)) throw new Error(describeProblems(problems));
+    await saveLock(source, lock);
+    return content;
+  };
 }
 
 /** Every file's hash, by path. */
