@@ -65,6 +65,21 @@ it('fetches six at a time, and never asks for those that left the view while wai
   expect(live.host.requests).toHaveLength(7);
 });
 
+it('fetches a picture before the tiles that are still waiting', async () => {
+  const pictures = launch();
+  const views = times(20, () => new AbortController());
+  live.host.fail('hang', 'tile');
+  const loads = Promise.allSettled(views.map(({ signal }, n) => pictures.load(tileAt(n), signal)));
+  await until(() => live.host.requests.length >= 6);
+  const picture = pictures.load({ imageKey: 'chest' });
+  views[0].abort();
+  await until(() => live.host.requests.length >= 7);
+  expect(live.host.requested('image')).toEqual(['images/chest']);
+  await picture;
+  views.forEach((view) => view.abort());
+  await loads;
+});
+
 it('finishes a fetch that someone else still waits for', async () => {
   const pictures = launch();
   const miniMap = new AbortController();

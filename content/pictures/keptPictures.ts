@@ -28,6 +28,8 @@ export interface KeptPictures extends PictureSource {
 export function createKeptPictures(source: ContentSource, tileVersion: string): KeptPictures {
   const tiles = tileFolder(tileVersion);
   const inTurn = pLimit(DOWNLOADS_AT_ONCE);
+  // Tiles queue among themselves first, so that a marker's picture never waits for a screenful.
+  const amongTiles = pLimit(DOWNLOADS_AT_ONCE);
   const shared = createSharedWork<KeptFile | undefined>();
   /** URIs by path, the least recently used first. */
   const open = new Map<string, string>();
@@ -63,8 +65,12 @@ export function createKeptPictures(source: ContentSource, tileVersion: string): 
     const path = picturePath(tiles, address);
     const url = urlOf(address);
     if (!url) return undefined;
-    const findOrFetch = async (wanted: AbortSignal) =>
-      (await files.find(path)) ?? inTurn(downloadPicture, url, path, wanted);
+    const findOrFetch = async (wanted: AbortSignal) => {
+      const download = () => inTurn(downloadPicture, url, path, wanted);
+      return (
+        (await files.find(path)) ?? ('imageKey' in address ? download() : amongTiles(download))
+      );
+    };
     return shared(path, findOrFetch, signal);
   }
 
