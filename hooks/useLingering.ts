@@ -12,10 +12,10 @@ function includesAll<Row>(rows: readonly Row[], others: readonly Row[]) {
  */
 export function useLingering<Row>(matching: readonly Row[], filter: string): readonly Row[] {
   const focused = useIsFocused();
-  const [held, setHeld] = useState({ rows: matching, filter });
-  if (held.filter === filter) {
+  const [held, setHeld] = useState({ rows: matching, filter, focused });
+  if (held.filter === filter && held.focused === focused) {
     if (held.rows === matching || (focused && includesAll(held.rows, matching))) return held.rows;
   }
-  setHeld({ rows: matching, filter });
+  setHeld({ rows: matching, filter, focused });
   return matching;
 }

@@ -15,6 +15,7 @@ import { QuestScreen } from '../screens/QuestScreen';
 import { QuestsScreen } from '../screens/QuestsScreen';
 import { SavedScreen } from '../screens/SavedScreen';
 import { HiddenWhenCovered } from './HiddenWhenCovered';
+import { LagWhenCovered } from './LagWhenCovered';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 
@@ -37,7 +38,11 @@ const DETAIL_SCREENS = [
 export function TabStack({ tab }: { tab: TabName }) {
   return (
     <Stack.Navigator
-      screenLayout={({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>}
+      screenLayout={({ children }) => (
+        <HiddenWhenCovered>
+          <LagWhenCovered>{children}</LagWhenCovered>
+        </HiddenWhenCovered>
+      )}
       screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
     >
       {FIRST_SCREENS[tab]}

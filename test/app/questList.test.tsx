@@ -6,7 +6,7 @@ import { FORGE_STEPS, manyQuests, stories } from '../fixtures/stories';
 import { world } from '../fixtures/world';
 import { standIn } from '../standIn';
 import { resetDevice } from '../support/device';
-import { goTo, listed, openApp, press, typeInto } from '../support/renderApp';
+import { goTo, listed, openApp, press, settle, typeInto } from '../support/renderApp';
 
 jest.mock('@/hooks/useQuests', () => {
   const hooks = jest.requireActual('@/hooks/useQuests');
@@ -111,4 +111,21 @@ it('mounts a screenful of 1,000 quests, and renders one card for a tick', async 
     expect(new Set(renders.mock.calls.flat())).toEqual(new Set(['q2']));
     expect(renders.mock.calls.length).toBeLessThanOrEqual(2);
   }
+});
+
+it('leaves a covered list alone during a tick, and has it current when it is uncovered', async () => {
+  standIn.publish(stories);
+  await openApp('/quest/forge');
+  const hidden = { includeHiddenElements: true };
+  const tick = (step) => fireEvent.press(screen.getByRole('checkbox', { name: FORGE_STEPS[step] }));
+  tick(0);
+  const covered = within(await screen.findByTestId('quest-forge', hidden));
+  await covered.findByText('1/4', hidden);
+
+  tick(1);
+  expect(screen.getByText('2/4')).toBeOnTheScreen();
+  expect(covered.queryByText('2/4', hidden)).toBeNull();
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  expect(card('forge').getByText('2/4')).toBeOnTheScreen();
+  await settle();
 });
