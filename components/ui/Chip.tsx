@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { corner, space, TOUCH_TARGET } from '@/constants/metrics';
 
 import { AccentFill } from './AccentFill';
 import { Icon, type IconName } from './Icon';
+import { Ripple } from './Ripple';
 import { useSurface, type Surface } from './surfaces';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
@@ -53,8 +53,7 @@ export function Chip({
     <View style={styles.chip}>
       <View style={[styles.pill, ground]} />
       {accented && <AccentFill style={styles.pill} />}
-      <TouchableRipple
-        borderless
+      <Ripple
         role={role ?? (checked === undefined ? 'button' : 'checkbox')}
         aria-label={label}
         aria-checked={checked}
@@ -83,7 +82,7 @@ export function Chip({
           )}
           {trailingIcon && <Icon name={trailingIcon} size="sm" tone={tone} />}
         </>
-      </TouchableRipple>
+      </Ripple>
     </View>
   );
 }

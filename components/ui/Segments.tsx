@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { corner, space, TOUCH_TARGET } from '@/constants/metrics';
 
 import { AccentFill } from './AccentFill';
 import { useIsNarrow } from './layout';
+import { Ripple } from './Ripple';
 import { useSurface, type Surface } from './surfaces';
 import { Text } from './Text';
 
@@ -31,9 +31,8 @@ export function Segments<Value>({
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <TouchableRipple
+          <Ripple
             key={option.label}
-            borderless
             role="radio"
             aria-label={option.label}
             aria-checked={chosen}
@@ -49,7 +48,7 @@ export function Segments<Value>({
                 {option.label}
               </Text>
             </>
-          </TouchableRipple>
+          </Ripple>
         );
       })}
     </View>

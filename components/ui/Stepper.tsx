@@ -1,12 +1,12 @@
 import clamp from 'lodash/clamp';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { corner, fade, TOUCH_TARGET } from '@/constants/metrics';
 
 import { Icon, type IconName } from './Icon';
 import { NumberField } from './NumberField';
+import { Ripple } from './Ripple';
 import { useSurface, type Surface } from './surfaces';
 
 interface Props {
@@ -62,8 +62,7 @@ function StepButton({ icon, label, spent, onStep }: StepButtonProps) {
   }, [held]);
 
   return (
-    <TouchableRipple
-      borderless
+    <Ripple
       role="button"
       aria-label={label}
       disabled={spent}
@@ -77,7 +76,7 @@ function StepButton({ icon, label, spent, onStep }: StepButtonProps) {
       style={[styles.button, spent && styles.spent]}
     >
       <Icon name={icon} />
-    </TouchableRipple>
+    </Ripple>
   );
 }
 

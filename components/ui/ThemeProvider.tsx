@@ -1,4 +1,5 @@
 import { createContext, use, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { configureFonts, DefaultTheme, PaperProvider } from 'react-native-paper';
 
 import { buildTheme, type Scheme, type Theme } from '@/constants/theme';
@@ -13,6 +14,9 @@ const paperFonts = configureFonts({
   // eslint-disable-next-line no-restricted-syntax -- this takes away Paper's own weights
   config: { fontFamily: face.bold, fontWeight: 'normal' },
 });
+
+// In a browser, Paper's ripple lays the page out twice before a press is answered.
+const paperSettings = { rippleEffectEnabled: Platform.OS !== 'web' };
 
 // Paper's Babel plugin does not know its MD3 themes, and importing one bundles all of Paper.
 function paperTheme({ scheme, colours }: Theme) {
@@ -44,7 +48,9 @@ export function ThemeProvider({ scheme, accent, children }: Props) {
   const theme = buildTheme(scheme, accent);
   return (
     <ThemeContext value={theme}>
-      <PaperProvider theme={paperTheme(theme)}>{children}</PaperProvider>
+      <PaperProvider theme={paperTheme(theme)} settings={paperSettings}>
+        {children}
+      </PaperProvider>
     </ThemeContext>
   );
 }

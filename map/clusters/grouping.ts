@@ -26,7 +26,7 @@ export function groupPins(index: PinIndex, takesPart: PinFilter, spacing: number
   const lastRow = Math.floor((index.rows * index.bucketSide) / side);
   const nodes = new Map<number, Node | null>();
 
-  function nodesIn({ left, top, right, bottom }: Box): Node[] {
+  function nodesIn({ left, top, right, bottom }: Box, wanted: (node: Node) => boolean): Node[] {
     const fromColumn = Math.max(Math.floor(left / side), 0);
     const toColumn = Math.min(Math.floor(right / side), lastColumn);
     const toRow = Math.min(Math.floor(bottom / side), lastRow);
@@ -39,7 +39,7 @@ export function groupPins(index: PinIndex, takesPart: PinFilter, spacing: number
           node = gatherCell(index, takesPart, side, column, row);
           nodes.set(key, node);
         }
-        if (node) within.push(node);
+        if (node && wanted(node)) within.push(node);
       }
     }
     return within;
@@ -47,7 +47,7 @@ export function groupPins(index: PinIndex, takesPart: PinFilter, spacing: number
 
   function nodesNear(x: number, y: number): Node[] {
     const box = { left: x - spacing, top: y - spacing, right: x + spacing, bottom: y + spacing };
-    return nodesIn(box).filter((other) => (other.x - x) ** 2 + (other.y - y) ** 2 < spacing ** 2);
+    return nodesIn(box, (other) => (other.x - x) ** 2 + (other.y - y) ** 2 < spacing ** 2);
   }
 
   /** Includes the node itself. */
@@ -71,7 +71,7 @@ export function groupPins(index: PinIndex, takesPart: PinFilter, spacing: number
   }
 
   const ownersIn = (box: Box, searched = box) =>
-    nodesIn(searched).filter((node) => contains(box, node) && ownerOf(node) === node);
+    nodesIn(searched, (node) => contains(box, node) && ownerOf(node) === node);
 
   return {
     /** It goes a row of cells at a time, and stops once it has counted `enough`. */

@@ -21,9 +21,12 @@ export function spacingAt(zoom: number, map: MapExtent, pinWidth: number, notche
   return ((pinWidth + (overview ? OVERVIEW_GAP : 0)) * NOTCH ** beyond) / scaleAt(zoom, map);
 }
 
-/** The notch that keeps to the budget, starting from the one in use. */
-export function notchWithinBudget(countAt: (notches: number) => number, notches: number): number {
-  while (notches > 0 && countAt(notches - 1) < ROOM_TO_TIGHTEN) notches -= 1;
-  while (countAt(notches) > PIN_BUDGET) notches += 1;
+/** The notch that keeps to the budget, starting from the one in use. Counts may stop at `enough`. */
+export function notchWithinBudget(
+  countAt: (notches: number, enough: number) => number,
+  notches: number,
+): number {
+  while (notches > 0 && countAt(notches - 1, ROOM_TO_TIGHTEN) < ROOM_TO_TIGHTEN) notches -= 1;
+  while (countAt(notches, PIN_BUDGET + 1) > PIN_BUDGET) notches += 1;
   return notches;
 }

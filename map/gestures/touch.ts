@@ -5,6 +5,7 @@
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Point } from '@/lib/geometry';
+import { afterAllFingers } from '@/platform/allFingers';
 
 import { halt, isGliding, perform, placeCamera, release, settle } from '../camera/rig';
 import { distance } from '../plane';
@@ -109,9 +110,8 @@ export function fingersMoved(surface: Surface, fingers: Point[]) {
   touch.phase = 'dragging';
   touch.fingers = fingers;
   touch.movedAt = Date.now();
-  // Browsers report each finger on its own, so with several the camera waits for the frame.
   if (fingers.length === 1) catchUp(surface, touch);
-  else if (wasCaughtUp) requestAnimationFrame(() => catchUp(surface, touch));
+  else if (wasCaughtUp) afterAllFingers(() => catchUp(surface, touch));
 }
 
 function tap(surface: Surface, touch: Touch) {

@@ -1,13 +1,14 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import memoize from 'lodash/memoize';
-import { StyleSheet, Text } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
 
 import { knownGlyph } from '@/components/ui';
 import { CONTRAST, readableOn } from '@/constants/colour';
 import { mapColours } from '@/constants/map';
 import { face } from '@/constants/type';
 import type { PinStyle } from '@/lib/appearance';
+import { Drawing } from '@/platform/Drawing';
+import { PlainText } from '@/platform/PlainText';
 
 import type { PinLook } from '../types';
 import { PinCount } from './PinCount';
@@ -31,20 +32,9 @@ export function PinArt({ colour, icon, text, pinStyle, shape, count, foundShare 
   const emblem = text ?? (pinStyle === 'dot' ? undefined : glyphOf(icon));
   return (
     <>
-      <Svg width={shape.width} height={shape.height} style={styles.figure}>
-        <Path d={shape.shadow} fill={mapColours.shadow} />
-        <Path
-          d={shape.outline}
-          fill={fill}
-          stroke={rim}
-          strokeWidth={shape.rim}
-          strokeLinejoin="round"
-        />
-      </Svg>
+      <Drawing artwork={artworkFor(shape)(fill, rim)} />
       {emblem !== undefined && (
-        <Text
-          aria-hidden
-          allowFontScaling={false}
+        <PlainText
           style={[
             styles.emblem,
             text === undefined ? styles.glyph : styles.number,
@@ -52,16 +42,25 @@ export function PinArt({ colour, icon, text, pinStyle, shape, count, foundShare 
           ]}
         >
           {emblem}
-        </Text>
+        </PlainText>
       )}
       {count > 1 && <PinCount shape={shape} count={count} foundShare={foundShare} />}
     </>
   );
 }
 
+const artworkFor = memoize(({ width, height, shadow, outline, rim }: Shape) =>
+  memoize(
+    (fill: string, stroke: string) => {
+      const figure = { d: outline, fill, stroke, strokeWidth: rim };
+      return { width, height, paths: [{ d: shadow, fill: mapColours.shadow }, figure] };
+    },
+    (...colours) => colours.join(),
+  ),
+);
+
 const stylesFor = memoize(({ width, head, glyphSize }: Shape) =>
   StyleSheet.create({
-    figure: { position: 'absolute', overflow: 'visible' },
     emblem: {
       position: 'absolute',
       top: 0,

@@ -1,9 +1,10 @@
 import memoize from 'lodash/memoize';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { mapColours } from '@/constants/map';
 import { stroke } from '@/constants/metrics';
 import { face } from '@/constants/type';
+import { PlainText } from '@/platform/PlainText';
 
 import type { Shape } from './shapes';
 
@@ -24,9 +25,7 @@ export function PinCount({ shape, count, foundShare }: Props) {
   const styles = stylesFor(shape)(figure.length);
   const share = foundShare === 1 ? 1 : LEAST_SHARE + foundShare * (1 - 2 * LEAST_SHARE);
   const label = (
-    <Text allowFontScaling={false} style={[styles.figure, foundShare === 0 && styles.pill]}>
-      {figure}
-    </Text>
+    <PlainText style={[styles.figure, foundShare === 0 && styles.pill]}>{figure}</PlainText>
   );
   if (foundShare === 0) return label;
   return (

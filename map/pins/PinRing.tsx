@@ -1,5 +1,11 @@
-import { StyleSheet } from 'react-native';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import { useEffect } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { mapColours, RING_WIDTH } from '@/constants/map';
 import { corner, duration } from '@/constants/metrics';
@@ -12,10 +18,10 @@ interface Props {
 }
 
 export function PinRing({ shape, emphasis }: Props) {
-  const still = useReducedMotion();
   const radius = ringRadius(shape);
+  const Ring = emphasis === 'selected' ? Opening : View;
   return (
-    <Animated.View
+    <Ring
       testID={`${emphasis}-ring`}
       style={[
         styles.ring,
@@ -26,10 +32,22 @@ export function PinRing({ shape, emphasis }: Props) {
           height: 2 * radius,
           borderColor: emphasis === 'focused' ? mapColours.highlight : mapColours.rim,
         },
-        emphasis === 'selected' && !still && motion.opening,
       ]}
     />
   );
+}
+
+const OPENING = { duration: duration.normal, easing: Easing.out(Easing.quad) };
+
+// Not a CSS animation, for which a browser would draw the whole map again before the sheet could rise.
+function Opening({ testID, style }: Pick<ViewProps, 'testID' | 'style'>) {
+  const open = useSharedValue(0);
+  useEffect(() => open.set(withTiming(1, OPENING)), [open]);
+  const opening = useAnimatedStyle(() => ({
+    opacity: open.get(),
+    transform: [{ scale: (1 + open.get()) / 2 }],
+  }));
+  return <Animated.View testID={testID} style={[style, opening]} />;
 }
 
 const styles = StyleSheet.create({
@@ -38,13 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.pill,
     borderWidth: RING_WIDTH,
     backgroundColor: mapColours.ring,
-  },
-});
-
-const motion = css.create({
-  opening: {
-    animationName: css.keyframes({ from: { opacity: 0, transform: [{ scale: 0.5 }] } }),
-    animationDuration: duration.normal,
-    animationTimingFunction: 'ease-out',
   },
 });

@@ -6,7 +6,7 @@ import type { MapLabel } from '@/lib/schema';
 
 import { scaleAt } from '../camera/projection';
 import type { Region } from '../camera/region';
-import { notchWithinBudget, PIN_BUDGET, spacingAt } from '../clusters/spacing';
+import { notchWithinBudget, spacingAt } from '../clusters/spacing';
 import { placeLabels, type PlacedLabel } from '../labels/placement';
 import { extrasIn } from './extras';
 import { clusterMark, type Mark, type MarkSource } from './marks';
@@ -55,8 +55,8 @@ export function arrange(cast: Cast, region: Region, before?: Arrangement): Arran
   const { map, crowd } = cast;
   const sameZoom = before?.region.zoom === region.zoom;
   const spacing = (notches: number) => spacingFor(cast, region.zoom, notches);
-  const countAt = (notches: number) =>
-    crowd.countIn(region, spacing(notches), PIN_BUDGET + 1) +
+  const countAt = (notches: number, enough: number) =>
+    crowd.countIn(region, spacing(notches), enough) +
     extrasIn(cast.extras, region, spacing(notches), map).length;
   const notches = notchWithinBudget(countAt, sameZoom ? before.notches : 0);
 

@@ -1,6 +1,8 @@
+import sharp from 'sharp';
+
 import { marker, world } from '../fixtures/world';
 import { expect, test } from './support/app';
-import { cameraOf, drag, mapAtRest, middleOf, tapPin } from './support/touch';
+import { cameraOf, drag, mapAtRest, middleOf, tapPin, touch } from './support/touch';
 
 const BOTH_CHESTS = '/map?x=4096&y=4096&z=2.5';
 
@@ -41,6 +43,44 @@ test('acceptance check 10: size 1.6 and Dot redraw the markers, and last past a 
   await app.button('Map Settings').tap();
   await expect(app.radio('Dot')).toBeChecked();
   await expect(slider).toHaveAttribute('aria-valuenow', '1.6');
+});
+
+test('a pin is painted in the colour of its category', async ({ app, host, page }) => {
+  const categories = world.categories.map((category) => ({ ...category, colour: '#2050C0' }));
+  host.publish({ ...world, categories });
+  await app.open('/map?x=3600&y=3000&z=4');
+  const { x, y, width } = await app.testId('marker-chest-1').boundingBox();
+  const inItsTail = { x: x + width / 2, y: y + 34, width: 1, height: 1 };
+  const pixel = async () =>
+    sharp(await page.screenshot({ clip: inItsTail }))
+      .raw()
+      .toBuffer();
+  await expect.poll(async () => (await pixel()).toString('hex', 0, 3)).toBe('2050c0');
+});
+
+test('a chip darkens under the finger, and stays there when its count loses a digit', async ({
+  app,
+  host,
+  page,
+}) => {
+  const categories = Array.from({ length: 10 }, (_, n) => ({
+    ...world.categories[0],
+    id: `kind-${n}`,
+    name: `Kind ${n}`,
+  }));
+  const markers = categories.map(({ id }, n) => ({
+    ...marker(`m${n}`, 'Flint', 500 * n, 2000),
+    categoryId: id,
+  }));
+  host.publish({ ...world, categories: [...world.categories, ...categories], markers });
+  await app.open();
+  const chip = app.checkbox('Kind 0');
+  const place = await middleOf(chip);
+  await touch(page, 'touchStart', [place]);
+  await expect(chip).toHaveCSS('background-color', /, 0\.12\)$/);
+  await touch(page, 'touchEnd');
+  await expect(app.button(/^Filter categories/)).toContainText('9 of 10');
+  expect((await middleOf(chip)).x).toBeCloseTo(place.x, 0);
 });
 
 test('"Only", "Hide all" and the banner that undoes it', async ({ app }) => {
