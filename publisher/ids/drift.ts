@@ -59,20 +59,8 @@ function isRival(other: Fit, { by, moves, misfits }: Fit) {
   return other.misfits <= misfits * CLEAR_MARGIN && disputed.length * 2 > moves.length;
 }
 
-/** Any two markers fit some crop, so one needs more of them, and is no rival of a plain movement. */
-function unrivalled(plain: Fit[], crops: Fit[]) {
-  const proven = [
-    ...plain.filter((fit) => isBorneOut(fit, 2)),
-    ...crops.filter((fit) => isBorneOut(fit, fit.misfits === 0 ? 3 : 4)),
-  ];
-  const best = minBy(proven, 'misfits');
-  if (!best) return undefined;
-  const others = plain.includes(best) ? plain : [...plain, ...proven];
-  return others.some((other) => isRival(other, best)) ? undefined : best;
-}
-
-/** How markers moved beyond what new reference points account for. Nothing, if it is in doubt. */
-export function findDrift(kinds: Kind[], { before, now, hasMap }: Maps): Transform | undefined {
+/** The plain movements: those that the source declares, and rescales from the top left. */
+function cluesOf(kinds: Kind[], { before, now, hasMap }: Maps) {
   const isResized = hasMap && (now.width !== before.width || now.height !== before.height);
   const isSameMap = hasMap && !isResized;
   const resizing = isResized
@@ -80,42 +68,66 @@ export function findDrift(kinds: Kind[], { before, now, hasMap }: Maps): Transfo
     : IDENTITY;
   // The rows may have been converted to suit the new reference points.
   const undoing = recalibration(now, before);
-  const fit = memoize((by: Transform) => fitOf(by, kinds));
-  const expected = fit(undoing === IDENTITY ? resizing : IDENTITY);
-  if (expected.misfits === 0) return expected.by;
-
-  // A plain movement that accounts for every marker, or the expected one if it does for most.
-  const declared = uniq([resizing, IDENTITY, undoing]).map(fit);
   const [even, uneven] = isSameMap ? [] : byExtent(kinds);
-  const carriesAll = (by: Transform | undefined, places: number) =>
-    by && fit(by).misfits === 0 && isBorneOut(fit(by), places) ? by : undefined;
-  const plain =
-    declared.find(({ misfits }) => misfits === 0)?.by ??
-    carriesAll(even, 1) ??
-    carriesAll(uneven, 2);
-  if (plain) return plain;
-  if (isBorneOut(expected, 2)) return expected.by;
+  return {
+    kinds,
+    hasMap,
+    isSameMap,
+    expected: undoing === IDENTITY ? resizing : IDENTITY,
+    declared: uniq([resizing, IDENTITY, undoing]),
+    even,
+    uneven,
+    nudge: longestNudge(now),
+    fit: memoize((by: Transform) => fitOf(by, kinds)),
+  };
+}
 
-  // The best that a search finds.
-  const found = unrivalled(
-    [...declared, ...(hasMap ? [] : compact([even, ...searchScales(kinds)])).map(fit)],
-    searchCrops(kinds).map(fit),
-  );
-  if (found) return found.by;
+type Clues = ReturnType<typeof cluesOf>;
 
-  // Most markers were nudged as well. Those that are known anywhere still show the movement.
-  const nudge = longestNudge(now);
+/** A plain movement that accounts for every marker, or the expected one if it does for most. */
+function plainDrift({ expected, declared, even, uneven, fit }: Clues) {
+  const carriesAll = (by: Transform) => fit(by).misfits === 0;
+  const whole = [expected, ...declared].find(carriesAll);
+  if (whole) return whole;
+  if (even && carriesAll(even) && isBorneOut(fit(even), 1)) return even;
+  if (uneven && carriesAll(uneven) && isBorneOut(fit(uneven), 2)) return uneven;
+  return isBorneOut(fit(expected), 2) ? expected : undefined;
+}
+
+/** The best that a search finds, unless it has a rival. */
+function searchedDrift({ kinds, hasMap, declared, even, fit }: Clues) {
+  const plain = [...declared, ...(hasMap ? [] : compact([even, ...searchScales(kinds)]))].map(fit);
+  const crops = searchCrops(kinds).map(fit);
+  // Any two markers fit some crop, so a crop needs more of them, and is no plain movement's rival.
+  const proven = [
+    ...plain.filter((one) => isBorneOut(one, 2)),
+    ...crops.filter((one) => isBorneOut(one, one.misfits === 0 ? 3 : 4)),
+  ];
+  const best = minBy(proven, 'misfits');
+  if (!best) return undefined;
+  const others = plain.includes(best) ? plain : [...plain, ...proven];
+  return others.some((other) => isRival(other, best)) ? undefined : best.by;
+}
+
+/** Where most markers were nudged as well, those that are one of a kind still show the movement. */
+function driftOfLandmarks({ kinds, expected, nudge }: Clues) {
   const landmarks = kinds.filter(isOneToOne);
-  const shown = [expected.by, byRank(landmarks)].find((by) =>
-    isBorneOut(fitOf(by, landmarks, nudge / 5), 4),
-  );
-  if (shown) return shown;
+  return [expected, byRank(landmarks)].find((by) => isBorneOut(fitOf(by, landmarks, nudge / 5), 4));
+}
 
-  // Failing those, a plain movement will do if it leaves little but nudges.
-  const { strays, misfits } = fitOf(expected.by, kinds, nudge);
+/** A plain movement that leaves little but nudges. */
+function roughDrift({ kinds, hasMap, isSameMap, expected, even, nudge, fit }: Clues) {
+  const { stayed } = fit(expected);
+  const { strays, misfits } = fitOf(expected, kinds, nudge);
   const noneCameOrWent = kinds.every(isEven);
-  if (noneCameOrWent && misfits === 0) return expected.by;
-  const mayBeRescaled = noneCameOrWent && !hasMap && even && fit(even).stayed >= expected.stayed;
+  if (noneCameOrWent && misfits === 0) return expected;
+  const mayBeRescaled = noneCameOrWent && !hasMap && even && fit(even).stayed >= stayed;
   if (mayBeRescaled && fitOf(even, kinds, nudge / 2).misfits === 0) return even;
-  return (isSameMap || expected.stayed > 0) && strays <= expected.stayed ? expected.by : undefined;
+  return (isSameMap || stayed > 0) && strays <= stayed ? expected : undefined;
+}
+
+/** How markers moved beyond what new reference points account for. Nothing, if it is in doubt. */
+export function findDrift(kinds: Kind[], maps: Maps): Transform | undefined {
+  const clues = cluesOf(kinds, maps);
+  return plainDrift(clues) ?? searchedDrift(clues) ?? driftOfLandmarks(clues) ?? roughDrift(clues);
 }

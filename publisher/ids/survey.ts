@@ -18,6 +18,7 @@ const looksOf = ({ within, details, rest }: Traits) => `${within} ${details} ${r
 /** Namesakes are told apart by their other cells, where as many have those as before. */
 function kindsOf(namesakes: Group) {
   const intact = split(namesakes, looksOf).filter(isEven);
+  if (isEven(namesakes) && intact[0]?.rows.length === namesakes.rows.length) return intact;
   const looks = new Set(intact.flatMap(({ rows }) => rows.slice(0, 1).map(looksOf)));
   return split(namesakes, (one) => (looks.has(looksOf(one)) ? looksOf(one) : ''));
 }

@@ -43,8 +43,8 @@ function chooseEdits(trial, random: Random) {
   return { kind, edits: all.filter((edit) => chosen.includes(edit)) };
 }
 
-/** One world's editions. Each is yielded before the next is made, with the world as it then is. */
-export function* editionsOf(trial, seed: string) {
+/** The verdict on each of one world's editions. */
+function* editionsOf(trial, seed: string) {
   const random = randomFor(`${trial.table}/${seed}`);
   const world = trial.createWorld(random);
   const byId = new Map();
@@ -68,7 +68,6 @@ export function* editionsOf(trial, seed: string) {
       before = before.map((one) => (one === row ? old : one === old ? row : one));
     });
     const owners = new Map(rows.map((row, index) => [row, byId.get(ids[index])]));
-    const excuses = new Set();
 
     function judge(row) {
       const old = owners.get(row);
@@ -78,14 +77,12 @@ export function* editionsOf(trial, seed: string) {
       const excuse = trial.sameFilesAs(world, row, old, { owners, before });
       if (!trial.needsNoMention(world, row, old) && !edition.inferences.some(isListed))
         return 'silent';
-      if (excuse) excuses.add(excuse);
       return excuse ? 'alike' : 'wrong';
     }
     const found = edition.errors.length > 0 ? ['stuck'] : rows.map(judge);
     found.push(edition.questions.length > 0 ? 'asked' : 'right');
     const verdict = VERDICTS.find((one) => found.includes(one));
-    if (count > 0)
-      yield { ...edition, seed, kind, edits, verdict, excuses, world, ids, stored: lock };
+    if (count > 0) yield { kind, edits, verdict };
     // Once the lock and the truth have parted, there is nothing to hold later editions to.
     if (found.some((one) => one !== 'right' && one !== 'asked')) return;
 
