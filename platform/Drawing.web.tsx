@@ -18,7 +18,8 @@ const prepare = memoize((artwork: Artwork) => {
   const src = `data:image/svg+xml,${encodeURIComponent(svgOf(artwork))}`;
   const image = Object.assign(new Image(), { src });
   const backgroundImage = `url("${src}")`;
-  return { image, style: { width, height, backgroundImage, backgroundRepeat: 'no-repeat' } };
+  const place = { position: 'absolute', width, height } as const;
+  return { image, style: { ...place, backgroundImage, backgroundRepeat: 'no-repeat' } };
 });
 
 export function Drawing({ artwork }: { artwork: Artwork }) {

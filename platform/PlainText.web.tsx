@@ -6,9 +6,15 @@ import type { PlainTextProps } from './PlainText';
 
 // `Text` also sets up layout events, touch handling and a text direction for each one.
 export function PlainText({ style, children }: PlainTextProps) {
-  return createElement('div', { 'aria-hidden': true, style: [styles.plain, style], children });
+  return createElement('span', { 'aria-hidden': true, style: [styles.plain, style], children });
 }
 
 const styles = StyleSheet.create({
-  plain: { boxSizing: 'border-box', borderStyle: 'solid', borderWidth: 0 },
+  plain: {
+    position: 'relative',
+    boxSizing: 'border-box',
+    borderStyle: 'solid',
+    borderWidth: 0,
+    userSelect: 'none',
+  },
 });

@@ -26,14 +26,22 @@ interface Props extends Pick<
 }
 
 /** The map engine, fed with the content and with the player's filters, marks and pins. */
-export function PlayerMap({ firstView, focused, ownPinsFocused, bare, ...rest }: Props) {
+export function PlayerMap({
+  firstView,
+  focused,
+  ownPinsFocused,
+  bare,
+  selectedId,
+  ...rest
+}: Props) {
   const catalog = useCatalog();
   const pictures = usePictureSource();
   const found = useFoundMarks();
   const { pinStyle, markerScale, hiddenCategoryIds, hideFound } = useAppSelector(selectSettings);
-  const ownPins = useAppSelector(selectPins).map((pin) => ({ ...pin, name: ownPinName(pin) }));
+  const placed = useAppSelector(selectPins);
   const [initialView] = useState(firstView);
 
+  const ownPins = placed.map((pin) => ({ ...pin, name: ownPinName(pin) }));
   const ownShown = !bare && (ownPinsFocused || !hiddenCategoryIds.includes(OWN_PINS.id));
   const focusIds = focused?.map(({ id }) => id);
   const everyCategoryId = catalog.markerCategories().map(({ id }) => id);
@@ -46,7 +54,8 @@ export function PlayerMap({ firstView, focused, ownPinsFocused, bare, ...rest }:
       labels={catalog.mapLabels}
       pins={catalog.markers}
       lookOf={(pin) => catalog.markerCategory(pin.categoryId)}
-      extraPins={ownShown ? ownPins : ownPins.filter(({ id }) => id === rest.selectedId)}
+      extraPins={ownShown ? ownPins : ownPins.filter(({ id }) => id === selectedId)}
+      selectedId={selectedId}
       pinStyle={pinStyle}
       markerScale={markerScale}
       hiddenCategoryIds={bare ? everyCategoryId : hiddenCategoryIds}

@@ -1,4 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { TextStyle } from 'react-native';
+
+import { FontIcon } from './FontIcon';
 
 const { glyphMap } = MaterialCommunityIcons;
 
@@ -17,9 +20,10 @@ interface Props {
   name?: string;
   size: number;
   colour: string;
+  style?: TextStyle;
 }
 
 /** An icon that the content names: a category's or a quest's. */
-export function Glyph({ name, size, colour }: Props) {
-  return <MaterialCommunityIcons aria-hidden name={knownGlyph(name)} size={size} color={colour} />;
+export function Glyph({ name, ...look }: Props) {
+  return <FontIcon set={MaterialCommunityIcons} name={knownGlyph(name)} {...look} />;
 }

@@ -3,6 +3,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { iconSize } from '@/constants/metrics';
 import type { Tone } from '@/constants/theme';
 
+import { FontIcon } from './FontIcon';
 import { useTheme } from './ThemeProvider';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -17,5 +18,7 @@ interface Props {
 /** A control's icon. It is decoration: the control carries the name. */
 export function Icon({ name, size = 'md', tone = 'text', colour }: Props) {
   const { colours } = useTheme();
-  return <Ionicons aria-hidden name={name} size={iconSize[size]} color={colour ?? colours[tone]} />;
+  return (
+    <FontIcon set={Ionicons} name={name} size={iconSize[size]} colour={colour ?? colours[tone]} />
+  );
 }

@@ -2,7 +2,7 @@ import type { MapExtent } from '@/lib/geometry';
 
 import { scaleAt } from '../camera/projection';
 
-export const PIN_BUDGET = 150;
+const PIN_BUDGET = 150;
 /** Pins move closer again only when well within the budget, so that a pan does not flip to and fro. */
 const ROOM_TO_TIGHTEN = PIN_BUDGET * 0.7;
 

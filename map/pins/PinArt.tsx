@@ -1,8 +1,7 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import memoize from 'lodash/memoize';
 import { StyleSheet } from 'react-native';
 
-import { knownGlyph } from '@/components/ui';
+import { Glyph } from '@/components/ui';
 import { CONTRAST, readableOn } from '@/constants/colour';
 import { mapColours } from '@/constants/map';
 import { face } from '@/constants/type';
@@ -21,28 +20,20 @@ interface Props extends PinLook {
   foundShare: number;
 }
 
-// The glyph is plain text: an icon component for each pin would add to what a pan has to mount.
-const glyphOf = (icon: string) =>
-  String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[knownGlyph(icon)]));
-
 /** What a pin is made of. It fills a box of its shape's size, which the caller provides. */
 export function PinArt({ colour, icon, text, pinStyle, shape, count, foundShare }: Props) {
   const styles = stylesFor(shape);
   const [fill, rim] = pinStyle === 'icon' ? [mapColours.paper, colour] : [colour, mapColours.rim];
-  const emblem = text ?? (pinStyle === 'dot' ? undefined : glyphOf(icon));
+  const ink = readableOn(rim, fill, CONTRAST.graphic);
   return (
     <>
       <Drawing artwork={artworkFor(shape)(fill, rim)} />
-      {emblem !== undefined && (
-        <PlainText
-          style={[
-            styles.emblem,
-            text === undefined ? styles.glyph : styles.number,
-            { color: readableOn(rim, fill, CONTRAST.graphic) },
-          ]}
-        >
-          {emblem}
-        </PlainText>
+      {text === undefined ? (
+        pinStyle !== 'dot' && (
+          <Glyph name={icon} size={shape.glyphSize} colour={ink} style={styles.emblem} />
+        )
+      ) : (
+        <PlainText style={[styles.emblem, styles.number, { color: ink }]}>{text}</PlainText>
       )}
       {count > 1 && <PinCount shape={shape} count={count} foundShare={foundShare} />}
     </>
@@ -70,7 +61,6 @@ const stylesFor = memoize(({ width, head, glyphSize }: Shape) =>
       textAlign: 'center',
       includeFontPadding: false,
     },
-    glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), fontSize: glyphSize },
     number: { fontFamily: face.heavy, fontSize: Math.round(glyphSize * 0.9) },
   }),
 );

@@ -72,7 +72,12 @@ export function arrange(cast: Cast, region: Region, before?: Arrangement): Arran
     sameZoom && before.notches === notches
       ? reseat(rows, some, before.cast === cast)
       : regroup(rows, some);
-  const [focused, others] = partition(marks, ({ emphasis }) => emphasis === 'focused');
+  // A pin keeps its view when it is selected, and with it the keyboard's or a screen reader's focus.
+  const wasFocused = (id: string) =>
+    seatedMarks(before?.focusedRows ?? []).some((mark) => mark.id === id);
+  const [focused, others] = partition(marks, ({ id, emphasis }) =>
+    emphasis === 'selected' ? wasFocused(id) : emphasis === 'focused',
+  );
   const rows = seat(before?.rows, others);
   return { cast, region, notches, labels, rows, focusedRows: seat(before?.focusedRows, focused) };
 }

@@ -13,6 +13,12 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => {}),
 }));
 
+const mockArranged = jest.fn();
+jest.mock('@/map/pins/arrange', () => {
+  const real = jest.requireActual('@/map/pins/arrange');
+  return { ...real, arrange: (...given) => (mockArranged(), real.arrange(...given)) };
+});
+
 beforeEach(resetDevice);
 afterEach(() => jest.restoreAllMocks());
 
@@ -115,4 +121,15 @@ it('hides the screen from a screen reader under a modal sheet, but not under the
   await press('button', 'Close');
   await tapPin('chest-1');
   expect(screen.getByLabelText('Search the map')).toBeOnTheScreen();
+});
+
+it('arranges the pins once for a tap on one, and not at all for a sheet that changes none', async () => {
+  await openMap();
+  mockArranged.mockClear();
+  await press('button', 'Map Settings');
+  await press('button', 'Close');
+  expect(mockArranged).not.toHaveBeenCalled();
+  await tapPin('chest-1');
+  await screen.findByRole('heading', { name: 'Mossy Chest' });
+  expect(mockArranged).toHaveBeenCalledTimes(1);
 });

@@ -37,3 +37,11 @@ test('a sheet stays on the foot of the screen when the focus moves while it rise
   const { y, height } = await app.sheet('Iron Vein').boundingBox();
   expect(y + height).toBeCloseTo(page.viewportSize().height, -1);
 });
+
+test('a ringed pin gets the focus back from its sheet', async ({ app, page }) => {
+  await app.open('/map?focus=chest-1');
+  await app.testId('marker-chest-1').press('Enter');
+  await expect(app.sheet('Mossy Chest')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(app.testId('marker-chest-1')).toBeFocused();
+});

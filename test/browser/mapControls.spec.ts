@@ -45,17 +45,23 @@ test('acceptance check 10: size 1.6 and Dot redraw the markers, and last past a 
   await expect(slider).toHaveAttribute('aria-valuenow', '1.6');
 });
 
-test('a pin is painted in the colour of its category', async ({ app, host, page }) => {
+test('a pin is painted in the colour of its category, with or without a ring', async ({
+  app,
+  host,
+  page,
+}) => {
   const categories = world.categories.map((category) => ({ ...category, colour: '#2050C0' }));
   host.publish({ ...world, categories });
-  await app.open('/map?x=3600&y=3000&z=4');
-  const { x, y, width } = await app.testId('marker-chest-1').boundingBox();
-  const inItsTail = { x: x + width / 2, y: y + 34, width: 1, height: 1 };
-  const pixel = async () =>
-    sharp(await page.screenshot({ clip: inItsTail }))
-      .raw()
-      .toBuffer();
-  await expect.poll(async () => (await pixel()).toString('hex', 0, 3)).toBe('2050c0');
+  for (const link of ['/map?x=3600&y=3000&z=4', '/map?focus=chest-1']) {
+    await app.open(link);
+    const { x, y, width } = await app.testId('marker-chest-1').boundingBox();
+    const inItsTail = { x: x + width / 2, y: y + 34, width: 1, height: 1 };
+    const pixel = async () =>
+      sharp(await page.screenshot({ clip: inItsTail }))
+        .raw()
+        .toBuffer();
+    await expect.poll(async () => (await pixel()).toString('hex', 0, 3)).toBe('2050c0');
+  }
 });
 
 test('a chip darkens under the finger, and stays there when its count loses a digit', async ({
