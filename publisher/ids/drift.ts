@@ -85,13 +85,17 @@ function cluesOf(kinds: Kind[], { before, now, hasMap }: Maps) {
 type Clues = ReturnType<typeof cluesOf>;
 
 /** A plain movement that accounts for every marker, or the expected one if it does for most. */
-function plainDrift({ expected, declared, even, uneven, fit }: Clues) {
+function plainDrift({ kinds, isSameMap, expected, declared, even, uneven, nudge, fit }: Clues) {
   const carriesAll = (by: Transform) => fit(by).misfits === 0;
   const whole = [expected, ...declared].find(carriesAll);
   if (whole) return whole;
   if (even && carriesAll(even) && isBorneOut(fit(even), 1)) return even;
   if (uneven && carriesAll(uneven) && isBorneOut(fit(uneven), 2)) return uneven;
-  return isBorneOut(fit(expected), 2) ? expected : undefined;
+  if (isBorneOut(fit(expected), 2)) return expected;
+  // Among a few markers, nudges can fit some crop by chance.
+  const { stayed, strays } = fit(expected);
+  const manyStayed = isSameMap && stayed * CLEAR_MARGIN > strays;
+  return manyStayed && fitOf(expected, kinds, nudge).misfits === 0 ? expected : undefined;
 }
 
 /** The best that a search finds, unless it has a rival. */

@@ -188,6 +188,19 @@ describe("a marker's id", () => {
     expect(await edit(stack(25))).toEqual(ids);
   });
 
+  test('stays when half of a short row is nudged in a way that a crop also fits', async () => {
+    const row = [100, 150, 200, 250, 300, 350].map((x) =>
+      chest(`m${x}`, x, 100, { description: x < 300 ? 'Oak' : 'Iron' }),
+    );
+    const nudges = [{ x: 124 }, { x: 127, y: 82 }, {}, { x: 274 }];
+    const nudged = row.map((one, n) => ({ ...one, ...nudges[n] }));
+    const edit = markerEditions();
+    const ids = await edit(row, mapOf(2048));
+    await expect(edit(nudged, mapOf(2048))).rejects.toThrow(/row 1, column id/);
+    nudged[0].id = ids.m100;
+    expect(await edit(nudged, mapOf(2048))).toEqual(ids);
+  });
+
   test('stays in use when a stack of twins is spread out', async () => {
     const edit = markerEditions();
     const ids = await edit([a, { ...a, tag: 'b' }]);

@@ -1,4 +1,4 @@
-// A k-d tree. KDBush can only list all that lies within a radius, which in a clump is everything.
+// A k-d tree. Listing all that lies within a radius would not do: in a clump, that is everything.
 import partition from 'lodash/partition';
 
 import type { Point } from '@/lib/geometry';
