@@ -10,7 +10,6 @@ const untranspiled = [
   '@reduxjs/toolkit',
   'immer',
   'react-redux',
-  'kdbush',
   'p-limit',
   'yocto-queue',
 ];
