@@ -66,3 +66,11 @@ it('leaves the pins alone in mid-zoom, and goes back to sharp tiles after a zoom
   expect(between.tiles.z).toBe(4);
   expect(surroundingsOf(start, frame, 2, between)).toEqual(before);
 });
+
+it('changes tiles once for each level of a zoom out', () => {
+  const stops = new Set([surroundingsOf(start, frame, 2)]);
+  for (let zoom = start.zoom; zoom >= 4; zoom -= 1 / 32) {
+    stops.add(passingSurroundings({ ...start, zoom }, frame, [...stops].at(-1)));
+  }
+  expect([...stops].map(({ tiles }) => tiles.z)).toEqual([6, 5, 4]);
+});

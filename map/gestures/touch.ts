@@ -51,12 +51,8 @@ function catchUp({ rig, stage }: Surface, touch: Touch) {
 /** A slow frame cannot pass for a rest, since the touches that it held up come before the timer. */
 function watchForRest(touch: Touch) {
   'worklet';
-  const look = () => {
-    const toGo = (touch.movedAt ?? 0) + REST_MS - Date.now();
-    if (toGo > 0) setTimeout(look, toGo);
-    else touch.movedAt = undefined;
-  };
-  setTimeout(look, REST_MS);
+  if (touch.restTimer !== undefined) clearTimeout(touch.restTimer);
+  touch.restTimer = setTimeout(() => (touch.restTimer = undefined), REST_MS);
 }
 
 function begin(surface: Surface, fingers: Point[]) {
@@ -105,11 +101,10 @@ export function fingersMoved(surface: Surface, fingers: Point[]) {
   if (touch?.fingers.length !== fingers.length) return;
   const strayed = (start: Point, n: number) => distance(start, fingers[n] ?? start) > TAP_SLOP;
   if (touch.phase !== 'dragging' && !touch.followed.some(strayed)) return;
-  if (touch.movedAt === undefined) watchForRest(touch);
+  watchForRest(touch);
   const wasCaughtUp = touch.followed === touch.fingers;
   touch.phase = 'dragging';
   touch.fingers = fingers;
-  touch.movedAt = Date.now();
   if (fingers.length === 1) catchUp(surface, touch);
   else if (wasCaughtUp) afterAllFingers(() => catchUp(surface, touch));
 }
@@ -150,7 +145,7 @@ export function touchEnded(surface: Surface, velocity?: Point) {
   if (touch.phase !== 'dragging') return settle(rig);
 
   const justPinched = touch.mostFingers > 1 && Date.now() - touch.changedAt < AFTER_PINCH_MS;
-  const flung = touch.movedAt !== undefined && !justPinched && !zoomsOneHanded(touch);
+  const flung = touch.restTimer !== undefined && !justPinched && !zoomsOneHanded(touch);
   rig.zooming.set(false);
   release(rig, flung ? velocity : undefined, stage);
 }

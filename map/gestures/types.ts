@@ -17,8 +17,8 @@ export interface Touch {
   fingers: Point[];
   /** Where the fingers were when the camera last caught up with them. */
   followed: Point[];
-  /** When they last moved. Unset while they rest. */
-  movedAt?: number;
+  /** Runs while they move, and is unset once they rest. */
+  restTimer?: ReturnType<typeof setTimeout>;
   /** When the number of fingers last changed to anything but none, or the tap ended. */
   changedAt: number;
 }

@@ -43,7 +43,13 @@ export function passingRange(camera: Camera, frame: Frame, last: TileRange): Til
   const level = Math.floor(camera.zoom + 0.1);
   const seen = visibleBox(camera, frame, LOOK_AHEAD);
   if (last.z >= level && encloses(last, rangeOver(seen, last.z, frame.map))) return last;
-  return { ...rangeOver(seen, level, frame.map), passing: true };
+  // All that the level will show on the way out, or each new row of it would be a render.
+  const widest = visibleBox(
+    { ...camera, zoom: Math.min(level, camera.zoom) },
+    frame,
+    2 * LOOK_AHEAD,
+  );
+  return { ...rangeOver(widest, level, frame.map), passing: true };
 }
 
 /** From the centre out. */
