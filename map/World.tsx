@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, type View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { giveOwnLayer } from '@/platform/ownLayer';
@@ -15,6 +15,8 @@ interface Props {
 
 /** Its children are laid out in map pixels. A pan changes one transform, and redraws nothing. */
 export function World({ rig: { camera, zoom }, frame, children }: Props) {
+  const layer = useRef<View>(null);
+  useEffect(() => giveOwnLayer(layer.current), []);
   const { map } = frame;
   const size = { width: map.width, height: map.height };
   const panned = useAnimatedStyle(() => {
@@ -23,7 +25,7 @@ export function World({ rig: { camera, zoom }, frame, children }: Props) {
   });
   const zoomed = useAnimatedStyle(() => ({ transform: [{ scale: scaleAt(zoom.get(), map) }] }));
   return (
-    <Animated.View ref={giveOwnLayer} testID="world-offset" style={[styles.plane, size, panned]}>
+    <Animated.View ref={layer} testID="world-offset" style={[styles.plane, size, panned]}>
       <Animated.View testID="world" style={[styles.plane, size, zoomed]}>
         {children}
       </Animated.View>

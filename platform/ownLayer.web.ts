@@ -1,7 +1,8 @@
 // Chromium sorts the whole page into layers again whenever one moves, unless an animation might be
-// moving it. This one waits for ever to begin.
-export function giveOwnLayer(element: HTMLElement | null) {
-  if (!element) return;
+// moving it. This one waits for ever to begin, and keeps its element in memory until it is cancelled.
+export function giveOwnLayer(element: HTMLElement) {
   element.style.willChange = 'transform';
-  element.animate({ transform: ['none', 'none'] }, { delay: 1000, duration: 1 }).pause();
+  const waiting = element.animate({ transform: ['none', 'none'] }, { delay: 1000, duration: 1 });
+  waiting.pause();
+  return () => waiting.cancel();
 }

@@ -99,3 +99,23 @@ test('on a small screen, locating scrolls to the pin and a pin leads back to its
   await app.button(/^Step 1 · Hill Forge/).tap();
   await expect(app.checkbox('Visit the forge')).toBeInViewport({ ratio: 1 });
 });
+
+test('the mini-maps of quests that were left are freed', async ({ app, page }) => {
+  await app.open('/quests');
+  await app.radio('Not started').tap();
+  const left = await page.evaluateHandle(() => []);
+  for (let visit = 0; visit < 6; visit++) {
+    await app.button(/Light the Forge/).tap();
+    await app.testId('mini-map').getByTestId('world').waitFor();
+    await left.evaluate((all) =>
+      all.push(new WeakRef(document.querySelector('[data-testid=mini-map] [data-testid=world]'))),
+    );
+    await app.button('Back').tap();
+  }
+  // The last ones can still be held by React's spare tree.
+  const stillHeld = async () => {
+    await page.requestGC();
+    return left.evaluate((all) => all.slice(0, 4).filter((map) => map.deref()).length);
+  };
+  await expect.poll(stillHeld).toBe(0);
+});
